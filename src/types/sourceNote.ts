@@ -1,0 +1,37 @@
+export type SourceTopic =
+  | 'rateOfLoss'
+  | 'selfWeighing'
+  | 'protein'
+  | 'fibre'
+  | 'vegetables'
+  | 'sleep'
+  | 'strength'
+  | 'walking'
+  | 'cycleWater'
+  | 'cycleExercise'
+  | 'perimenopause'
+  | 'plateaus'
+  | 'maintenance'
+  | 'habits'
+  | 'ifThenPlans'
+  | 'relaxation'
+  | 'noise'
+  | 'safeGoals';
+
+export type SourceSubject = 'weight' | 'meals' | 'movement' | 'sleep' | 'cycle' | 'habits';
+
+export type EvidenceStrength = 'good' | 'moderate' | 'limited' | 'weak';
+
+export interface SourceNote {
+  id: SourceTopic;
+  /** The note's title. */
+  topic: string;
+  subject: SourceSubject;
+  evidenceStrength: EvidenceStrength;
+  /** The conclusion, in one plain sentence. */
+  takeaway: string;
+  /** Markdown with three `##` sections: what was found, how strong it is, and how Evenday uses it. */
+  summary: string;
+  /** Markdown with one paragraph per source. */
+  citation: string;
+}
