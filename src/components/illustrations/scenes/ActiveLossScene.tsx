@@ -13,8 +13,8 @@ export const ACTIVE_LOSS_SURFACE_COLOR = '#0C3636';
 export function ActiveLossScene(): ReactElement {
   return (
     <>
-      <Sky topColor="#10344C" middleColor="#24707A" bottomColor="#D9E6A8" height={120} />
-      <Sun x={304} y={62} radius={17} />
+      <Sky topColor="#10344C" middleColor="#1E6272" bottomColor="#D9E6A8" height={120} />
+      <Sun x={300} y={70} radius={20} />
       <Terrain topEdge="M0 82C40 66 80 72 120 80S260 84 300 78 336 74 350 76" color="#4BA58C" />
       <Terrain topEdge="M0 100C70 98 130 84 176 66C200 56 214 52 230 54C270 60 290 92 350 94" color="#278570" />
       <Terrain topEdge="M0 92C50 82 100 100 160 94S240 80 280 90 330 102 350 100" color="#17635A" />
@@ -23,7 +23,7 @@ export function ActiveLossScene(): ReactElement {
         fill="#F5DDAE"
         opacity={0.85}
       />
-      <Tree x={252} y={59} scale={0.55} color="#17635A" />
+      <Tree x={252} y={60} scale={0.55} color="#0F4541" />
       <Tree x={166} y={86} scale={0.7} color="#125049" />
       <Tree x={150} y={95} scale={0.95} color="#0F4541" />
       <Tree x={326} y={104} scale={1.15} color={ACTIVE_LOSS_SURFACE_COLOR} />

@@ -51,8 +51,8 @@ function Stone({ x, y, scale }: StoneProps): ReactElement {
   return (
     <G transform={`translate(${x} ${y}) scale(${scale})`}>
       <Ellipse cy={1} rx={28} ry={6} fill="#C7D2FE" opacity={0.18} />
-      <Path d="M-20-6C-25 2-12 4 0 4S25 2 20-6Z" fill="#A982A0" />
-      <Path d="M-20-6C-18-12-6-13 3-12S19-10 20-6C20-2 8-1-1-1S-20-2-20-6Z" fill="#FFDFCB" />
+      <Path d="M-22 0C-22-8-12-14 0-14S21-8 22 0C18 5-18 5-22 0Z" fill="#8F88B8" />
+      <Path d="M-15-10C-8-15 10-17 19-6C12-2-10-3-15-10Z" fill="#F3D5CE" />
     </G>
   );
 }

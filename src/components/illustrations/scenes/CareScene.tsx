@@ -9,7 +9,7 @@ import { Terrain } from '@/components/illustrations/scenes/parts/Terrain';
 
 export const CARE_SURFACE_COLOR = '#173347';
 
-/** Draws a heart beside a stethoscope. */
+/** Draws a stethoscope around a heart. */
 export function CareScene(): ReactElement {
   return (
     <>

@@ -13,10 +13,10 @@ export const DONE_SURFACE_COLOR = '#3B2026';
 export function DoneScene(): ReactElement {
   return (
     <>
-      <Sky topColor="#43223A" middleColor="#9A4E3C" bottomColor="#FCC66E" height={112} />
-      <Sun x={230} y={60} radius={25} />
+      <Sky topColor="#43223A" middleColor="#8C4338" bottomColor="#FCC66E" height={116} />
+      <Sun x={226} y={66} radius={27} />
       <Path
-        d="M219 60L227 68L241 52"
+        d="M215 65L223 73L237 57"
         fill="none"
         stroke="#D9773F"
         strokeWidth={5}

@@ -11,7 +11,7 @@ export const MEAL_SURFACE_COLOR = '#3E2620';
 export function MealScene(): ReactElement {
   return (
     <>
-      <Sky topColor="#4A2A22" middleColor="#99522C" bottomColor="#E8975A" height={122} />
+      <Sky topColor="#4A2A22" middleColor="#954F2B" bottomColor="#E8975A" height={122} />
       <Halo x={248} y={70} radius={94} color="#FFEDD5" />
       <Path d="M214 70C200 54 206 40 208 36C224 42 230 56 228 70Z" fill="#34C79A" />
       <Path d="M226 70C220 50 230 36 236 32C246 44 246 60 240 70Z" fill="#6EE7B7" />

@@ -13,7 +13,7 @@ export function PlateauReviewScene(): ReactElement {
   return (
     <>
       <Sky topColor="#2C2250" middleColor="#7A4672" bottomColor="#F9B07C" height={116} />
-      <Sun x={306} y={72} radius={19} />
+      <Sun x={304} y={85} radius={23} />
       <Terrain topEdge="M0 96L24 92L34 78H72L82 92L112 96L120 86H142L152 98H300L318 92L324 82H350" color="#9A566C" />
       <Mesa />
       <Signpost />

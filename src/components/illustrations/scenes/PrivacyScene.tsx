@@ -43,7 +43,7 @@ function House(): ReactElement {
       />
       <Path d="M237 104V84A7 7 0 0 1 251 84V104Z" fill="#0F6E72" />
       <Circle cx={248} cy={93} r={1} fill="#CCFBF1" />
-      <Halo x={269} y={83} radius={25} color="#FFE3B8" />
+      <Halo x={269} y={83} radius={17} color="#FFE3B8" />
       <Rect x={260} y={74} width={18} height={18} rx={2.5} fill="#FFDB94" />
       <Path d="M269 74V92M260 83H278" stroke="#E08E4A" strokeWidth={1.5} />
       <Path d="M237 104C234 110 220 112 210 120H240C244 114 251 110 251 104Z" fill="#7FA9C2" opacity={0.35} />

@@ -13,7 +13,7 @@ export const RESTART_SURFACE_COLOR = '#0E3833';
 export function RestartScene(): ReactElement {
   return (
     <>
-      <Sky topColor="#12364A" middleColor="#356F6E" bottomColor="#FBC083" height={116} />
+      <Sky topColor="#12364A" middleColor="#2C6568" bottomColor="#FBC083" height={116} />
       <Sun x={258} y={68} radius={37} />
       <Terrain topEdge="M0 88C44 72 90 78 140 90S230 98 272 94 326 80 350 82" color="#2F8470" />
       <Terrain topEdge="M0 104C60 90 120 110 180 108C216 107 230 98 258 98S310 108 350 102" color="#1A5E51" />
