@@ -1,0 +1,14 @@
+import { ConfigService } from '@nestjs/config';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import helmet from 'helmet';
+import { getAllowedOrigins } from './config/cors.js';
+import type { Environment } from './config/environment.js';
+
+/** Applies the HTTP settings that the entry point and the end-to-end tests share. */
+export function configureApp(app: NestExpressApplication): void {
+  const config = app.get<ConfigService<Environment, true>>(ConfigService);
+  const nodeEnv = config.get('NODE_ENV', { infer: true });
+
+  app.use(helmet());
+  app.enableCors({ origin: getAllowedOrigins(nodeEnv, config.get('CORS_ORIGINS', { infer: true })) });
+}

@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+import { getTestDatabaseUrl } from './test/support/test-database.js';
+
+export default defineConfig({
+  test: {
+    include: ['{src,scripts}/**/*.spec.ts', 'test/**/*.e2e-spec.ts'],
+    globalSetup: 'test/support/global-setup.ts',
+    env: { DATABASE_URL: getTestDatabaseUrl() },
+    maxWorkers: 2,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
