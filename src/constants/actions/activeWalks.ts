@@ -123,7 +123,7 @@ export const ACTIVE_WALK_ACTIONS: readonly DailyAction[] = [
     detail: 'Add 10 minutes to a trip you already make',
     durationMinutes: 10,
     reducedVariant: {
-      title: 'Take one small detour',
+      title: 'Take one short detour',
       detail: '3 minutes, down a side street or corridor',
       durationMinutes: 3,
     },

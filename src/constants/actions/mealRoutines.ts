@@ -29,7 +29,7 @@ export const MEAL_ROUTINE_ACTIONS: readonly DailyAction[] = [
       detail: 'A banana or a slice of toast',
       durationMinutes: 2,
     },
-    benefit: 'a familiar start is one less decision to make',
+    benefit: 'a familiar start leaves one less decision to make',
     suits: [],
     stages: STAGES,
     sourceTopic: 'habits',
@@ -75,7 +75,7 @@ export const MEAL_ROUTINE_ACTIONS: readonly DailyAction[] = [
     type: 'meal',
     occasion: 'anyTime',
     icon: 'basket',
-    title: 'Write a list for three meals',
+    title: 'Write a three-meal shopping list',
     detail: 'With a vegetable you like in each one',
     durationMinutes: 10,
     reducedVariant: {

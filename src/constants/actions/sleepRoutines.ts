@@ -43,7 +43,7 @@ export const SLEEP_ROUTINE_ACTIONS: readonly DailyAction[] = [
     detail: 'Or rooibos, mint tea or water',
     durationMinutes: 2,
     reducedVariant: { title: 'Make your last cup a decaf', detail: 'Keep the others as they are', durationMinutes: 1 },
-    benefit: 'an earlier last coffee has longer to wear off before bed',
+    benefit: 'stopping earlier gives caffeine longer to wear off before bed',
     suits: ['poorSleep', 'nightWaking'],
     stages: STAGES,
     sourceTopic: 'sleep',

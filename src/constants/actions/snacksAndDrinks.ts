@@ -143,7 +143,7 @@ export const SNACK_AND_DRINK_ACTIONS: readonly DailyAction[] = [
     occasion: 'anyTime',
     icon: 'coffee',
     title: 'Have a warm drink at {bed-90}',
-    detail: 'Peppermint, rooibos or a decaf',
+    detail: 'Herbal or decaf, with a snack if you’re hungry',
     durationMinutes: 5,
     reducedVariant: { title: 'Set out a mug and a teabag', detail: 'Ready for after {dinner}', durationMinutes: 1 },
     benefit: 'a warm mug is a pleasant way to round off the day',

@@ -79,7 +79,7 @@ export const TRAVEL_ACTIONS: readonly DailyAction[] = [
     type: 'meal',
     occasion: 'breakfast',
     icon: 'egg',
-    title: 'Find protein at the café or buffet',
+    title: 'Choose protein at a café or buffet',
     detail: 'Eggs, beans or yogurt for {breakfast}',
     durationMinutes: 5,
     reducedVariant: {

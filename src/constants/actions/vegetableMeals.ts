@@ -69,7 +69,7 @@ export const VEGETABLE_MEAL_ACTIONS: readonly DailyAction[] = [
     detail: 'Tomatoes, mushrooms or a handful of spinach',
     durationMinutes: 5,
     reducedVariant: { title: 'Slice a tomato onto toast', detail: 'With a little black pepper', durationMinutes: 2 },
-    benefit: 'a few tomatoes put vegetables in your day from the start',
+    benefit: 'a few tomatoes are an easy first helping of vegetables',
     suits: [],
     stages: STAGES,
     sourceTopic: 'vegetables',
