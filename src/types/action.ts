@@ -18,7 +18,8 @@ export type Situation =
   | BodyPattern;
 
 /** When in the day an action happens. The checklist avoids two actions of one type and occasion. */
-export type ActionOccasion = 'waking' | 'breakfast' | 'lunch' | 'dinner' | 'anyMeal' | 'snack' | 'beforeBed' | 'anyTime';
+export type ActionOccasion =
+  'waking' | 'breakfast' | 'lunch' | 'dinner' | 'anyMeal' | 'snack' | 'beforeBed' | 'anyTime';
 
 export const ACTION_ICONS = [
   'egg',
@@ -67,8 +68,8 @@ export interface DailyAction extends ActionVariant {
   type: 'meal' | 'walk' | 'winddown';
   occasion: ActionOccasion;
   icon: ActionIcon;
-  /** Takes at most 5 minutes. */
-  reducedVariant: ActionVariant;
+  /** Takes at most 5 minutes. It has its own benefit where that of the full action does not fit. */
+  reducedVariant: ActionVariant & { benefit?: string };
   /** A lower-case clause that completes the reason: "<cause>, and <benefit>." It may hold placeholders. */
   benefit: string;
   /** The action is preferred when one of these situations holds. */

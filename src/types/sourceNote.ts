@@ -1,22 +1,24 @@
-export type SourceTopic =
-  | 'rateOfLoss'
-  | 'selfWeighing'
-  | 'protein'
-  | 'fibre'
-  | 'vegetables'
-  | 'sleep'
-  | 'strength'
-  | 'walking'
-  | 'cycleWater'
-  | 'cycleExercise'
-  | 'perimenopause'
-  | 'plateaus'
-  | 'maintenance'
-  | 'habits'
-  | 'ifThenPlans'
-  | 'relaxation'
-  | 'noise'
-  | 'safeGoals';
+export const SOURCE_TOPICS = [
+  'rateOfLoss',
+  'selfWeighing',
+  'protein',
+  'fibre',
+  'vegetables',
+  'sleep',
+  'strength',
+  'walking',
+  'cycleWater',
+  'cycleExercise',
+  'perimenopause',
+  'plateaus',
+  'maintenance',
+  'habits',
+  'ifThenPlans',
+  'relaxation',
+  'noise',
+  'safeGoals',
+] as const;
+export type SourceTopic = (typeof SOURCE_TOPICS)[number];
 
 export type SourceSubject = 'weight' | 'meals' | 'movement' | 'sleep' | 'cycle' | 'habits';
 
