@@ -1,0 +1,143 @@
+import { WEEKLY_FOCUSES } from '@/constants/weeklyFocuses';
+import type { WeeklyFocusId } from '@/types/action';
+import type { Plan } from '@/types/plan';
+import type { ActivitySummary, AdjustmentKind } from '@/types/review';
+import { getCyclicElement } from '@/utils/collections';
+import { formatCount } from '@/utils/text';
+import { createWeightPlaceholder } from '@/utils/units';
+
+import type { FourWeekTrend } from '../trend/trendDirection';
+import { hasHighAverageHunger, hasLowAdherence, hasLowAverageEnergy, hasShortAverageSleep } from './activitySummary';
+import type { PlateauChange } from './plateauChange';
+import { getStageFocusId } from './weeklyFocus';
+
+const SLOW_LOSS_TARGET_SHARE = 0.5;
+const BEHAVIOUR_FOCUS_IDS: readonly WeeklyFocusId[] = ['vegetables', 'walking', 'portions', 'snacksAndDrinks'];
+
+export interface AdjustmentInputs {
+  plan: Plan;
+  summary: ActivitySummary;
+  fourWeekTrend: FourWeekTrend | null;
+  /** Set when a plateau review ended with the reviewed week. */
+  plateauChange: PlateauChange | null;
+  previousFocusId: WeeklyFocusId | null;
+  trainingDaysPerWeek: number;
+  canLowerRate: boolean;
+}
+
+export interface Adjustment {
+  kind: AdjustmentKind;
+  weeklyFocusId: WeeklyFocusId;
+  headline: string;
+  explanation: string;
+  lowersRate?: boolean;
+}
+
+function describePace(isLowered: boolean): string {
+  return isLowered ? 'Your pace eases by one step' : 'Nothing gets stricter';
+}
+
+function describeFourWeeks(trend: FourWeekTrend): string {
+  if (trend.direction === 'level') return 'Over four weeks your trend has held level.';
+  const direction = trend.changeKg < 0 ? 'down' : 'up';
+  return `Over four weeks your trend is ${direction} ${createWeightPlaceholder(trend.changeKg)}.`;
+}
+
+function describeAdherence({ completedPriorityCount, openedDayCount }: ActivitySummary): string {
+  if (completedPriorityCount === 0) return 'Last week’s priorities didn’t fit your days.';
+  return `Your priority fitted into ${completedPriorityCount} of ${formatCount(openedDayCount, 'day')}.`;
+}
+
+function adjustForRapidLoss({ fourWeekTrend, canLowerRate }: AdjustmentInputs): Adjustment | null {
+  if (fourWeekTrend?.direction !== 'fallingFast') return null;
+  const weeklyLoss = createWeightPlaceholder(fourWeekTrend.weeklyLossKg);
+  return {
+    kind: 'eatMore',
+    weeklyFocusId: 'eatingEnough',
+    headline: 'A quicker month than planned',
+    explanation: `Your trend has fallen about ${weeklyLoss} a week for four weeks, which is faster than this plan intends. ${describePace(canLowerRate)}, and this week is about eating a little more.`,
+    lowersRate: canLowerRate,
+  };
+}
+
+function adjustAfterPlateau({ plateauChange, canLowerRate }: AdjustmentInputs): Adjustment | null {
+  if (!plateauChange) return null;
+  return {
+    kind: 'plateauEnded',
+    weeklyFocusId: plateauChange.weeklyFocusId,
+    headline: 'A level stretch, and one change',
+    explanation: `Your trend held level for three weeks. ${plateauChange.finding} ${describePace(canLowerRate)}.`,
+    lowersRate: canLowerRate,
+  };
+}
+
+function adjustForShortSleep({ summary }: AdjustmentInputs): Adjustment | null {
+  if (!hasShortAverageSleep(summary)) return null;
+  return {
+    kind: 'sleepFocus',
+    weeklyFocusId: 'sleep',
+    headline: 'A week of short sleep',
+    explanation: `You averaged ${summary.avgSleep?.toFixed(1)} hours of sleep, and short sleep can mean eating more. This week puts rest first.`,
+  };
+}
+
+function adjustForHunger({ summary }: AdjustmentInputs): Adjustment | null {
+  if (!hasHighAverageHunger(summary)) return null;
+  return {
+    kind: 'fillingMeals',
+    weeklyFocusId: 'fillingMeals',
+    headline: 'A hungry week',
+    explanation: `Your hunger averaged ${summary.avgHunger?.toFixed(1)} out of 5. Nothing gets stricter, and this week’s meals get more protein and fibre.`,
+  };
+}
+
+function adjustForLowCapacity({ summary, trainingDaysPerWeek }: AdjustmentInputs): Adjustment | null {
+  const isTired = hasLowAverageEnergy(summary);
+  if (!isTired && !hasLowAdherence(summary)) return null;
+  const cause = isTired
+    ? `Your energy averaged ${summary.avgEnergy?.toFixed(1)} out of 5.`
+    : describeAdherence(summary);
+  return {
+    kind: 'lighterWeek',
+    weeklyFocusId: 'smallSteps',
+    headline: isTired ? 'A tiring week' : 'A full week',
+    explanation: `${cause} This week the plan asks less: smaller actions${trainingDaysPerWeek > 1 ? ' and one session fewer' : ''}.`,
+  };
+}
+
+function adjustForSlowLoss({ plan, fourWeekTrend, previousFocusId }: AdjustmentInputs): Adjustment | null {
+  if (plan.stage === 'maintenance' || !fourWeekTrend) return null;
+  if (fourWeekTrend.weeklyLossKg >= plan.weeklyTargetKg * SLOW_LOSS_TARGET_SHARE) return null;
+  const previousIndex = BEHAVIOUR_FOCUS_IDS.findIndex((focusId) => focusId === previousFocusId);
+  const weeklyFocusId = getCyclicElement(BEHAVIOUR_FOCUS_IDS, previousIndex + 1);
+  return {
+    kind: 'behaviourChange',
+    weeklyFocusId,
+    headline: 'Time for one small change',
+    explanation: `${describeFourWeeks(fourWeekTrend)} Your guide was about ${createWeightPlaceholder(plan.weeklyTargetKg)} down a week. Your pace stays the same, and this week is about ${WEEKLY_FOCUSES[weeklyFocusId].subject}.`,
+  };
+}
+
+function continueUnchanged({ plan, summary, fourWeekTrend }: AdjustmentInputs): Adjustment {
+  const weeklyFocusId = getStageFocusId(plan);
+  const trendSentence = fourWeekTrend ? `${describeFourWeeks(fourWeekTrend)} ` : '';
+  return {
+    kind: 'keepGoing',
+    weeklyFocusId,
+    headline: 'A steady week',
+    explanation: `${trendSentence}${describeAdherence(summary)} Keep going as you are. This week is about ${WEEKLY_FOCUSES[weeklyFocusId].subject}.`,
+  };
+}
+
+/** The first rule that applies wins. */
+export function selectAdjustment(inputs: AdjustmentInputs): Adjustment {
+  return (
+    adjustForRapidLoss(inputs) ??
+    adjustAfterPlateau(inputs) ??
+    adjustForShortSleep(inputs) ??
+    adjustForHunger(inputs) ??
+    adjustForLowCapacity(inputs) ??
+    adjustForSlowLoss(inputs) ??
+    continueUnchanged(inputs)
+  );
+}

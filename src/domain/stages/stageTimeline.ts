@@ -1,0 +1,41 @@
+import type { DateRange } from '@/types/calendar';
+import { STAGES, type Plan, type Stage, type StageTransition } from '@/types/plan';
+import { countDaysBetween, DAYS_PER_WEEK, shiftDate } from '@/utils/localDate';
+import { clampNumber } from '@/utils/numbers';
+
+export interface StageTimelineEntry {
+  stage: Stage;
+  isCurrent: boolean;
+  /** The most recent finished period in this stage, or null when there is none. */
+  completedRange: DateRange | null;
+}
+
+export function getStageDayNumber(plan: Plan): number {
+  return Math.max(0, countDaysBetween(plan.stageStartedAt, plan.currentDate)) + 1;
+}
+
+export function getStageWeekNumber(plan: Plan): number {
+  return Math.ceil(getStageDayNumber(plan) / DAYS_PER_WEEK);
+}
+
+/** Returns the share of the distance from startWeightKg to goalWeightKg that trendKg has covered, from 0 to 1. */
+export function computeGoalProgress(startWeightKg: number, goalWeightKg: number, trendKg: number): number {
+  if (startWeightKg <= goalWeightKg) return trendKg <= goalWeightKg ? 1 : 0;
+  return clampNumber((startWeightKg - trendKg) / (startWeightKg - goalWeightKg), 0, 1);
+}
+
+function findCompletedRange(stage: Stage, plan: Plan, transitions: readonly StageTransition[]): DateRange | null {
+  const exitIndex = transitions.findLastIndex((transition) => transition.fromStage === stage);
+  const exitDate = transitions[exitIndex]?.dueDate;
+  if (exitDate === undefined) return null;
+  const startDate = transitions[exitIndex - 1]?.dueDate ?? plan.startDate;
+  return { startDate, endDate: exitDate > startDate ? shiftDate(exitDate, -1) : startDate };
+}
+
+export function buildStageTimeline(plan: Plan, transitions: readonly StageTransition[]): StageTimelineEntry[] {
+  return STAGES.map((stage) => ({
+    stage,
+    isCurrent: stage === plan.stage,
+    completedRange: findCompletedRange(stage, plan, transitions),
+  }));
+}

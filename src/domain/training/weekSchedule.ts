@@ -1,0 +1,56 @@
+import type { IsoWeekday, LocalDate } from '@/types/calendar';
+import type { WorkoutLog } from '@/types/workout';
+import { getCyclicElement } from '@/utils/collections';
+import { getWeekRange, listDates, shiftDate } from '@/utils/localDate';
+
+const DEFAULT_TRAINING_WEEKDAYS: readonly IsoWeekday[][] = [[3], [2, 5], [1, 3, 5], [1, 2, 4, 6], [1, 2, 4, 5, 6]];
+
+export interface ScheduledSession {
+  sessionIndex: number;
+  date: LocalDate;
+  /** The recovery days that displaced it, oldest first. It includes `date` when no later day was free. */
+  displacedDates: LocalDate[];
+  completedDate: LocalDate | null;
+}
+
+export interface WeekScheduleInputs {
+  weekStart: LocalDate;
+  trainingWeekdays: readonly IsoWeekday[];
+  sessionCount: number;
+  recoveryDates: readonly LocalDate[];
+  /** The logs of this week. */
+  logs: readonly WorkoutLog[];
+}
+
+export function getDefaultTrainingWeekdays(trainingDaysPerWeek: number): IsoWeekday[] {
+  return getCyclicElement(DEFAULT_TRAINING_WEEKDAYS, trainingDaysPerWeek - 1);
+}
+
+/** Returns the week's sessions in date order. A recovery day moves its session to the next free day of the week. */
+export function scheduleWeekSessions(inputs: WeekScheduleInputs): ScheduledSession[] {
+  const { weekStart, trainingWeekdays, sessionCount, recoveryDates, logs } = inputs;
+  const weekDates = listDates(getWeekRange(weekStart));
+  const sessions = trainingWeekdays.slice(0, sessionCount).map((weekday, sessionIndex): ScheduledSession => ({
+    sessionIndex,
+    date: shiftDate(weekStart, weekday - 1),
+    displacedDates: [],
+    completedDate: logs.findLast((log) => log.sessionIndex === sessionIndex)?.date ?? null,
+  }));
+  const isFreeDate = (date: LocalDate): boolean => !sessions.some((session) => session.date === date);
+
+  for (const recoveryDate of weekDates.filter((date) => recoveryDates.includes(date))) {
+    const session = findPendingSession(sessions, recoveryDate);
+    if (!session || session.completedDate === recoveryDate) continue;
+    session.displacedDates.push(recoveryDate);
+    session.date = weekDates.find((date) => date > recoveryDate && isFreeDate(date)) ?? recoveryDate;
+  }
+  return sessions.sort((first, second) => (first.date < second.date ? -1 : 1));
+}
+
+/** Returns the session scheduled on date, unless the user did it on an earlier day. */
+export function findPendingSession(
+  sessions: readonly ScheduledSession[],
+  date: LocalDate,
+): ScheduledSession | undefined {
+  return sessions.find((session) => session.date === date && (session.completedDate ?? date) >= date);
+}
