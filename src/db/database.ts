@@ -1,0 +1,80 @@
+import { sql } from 'drizzle-orm';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import { createSerialQueue } from '@/utils/serialQueue';
+
+import { MIGRATIONS } from './migrations.generated';
+
+export type SqlValue = string | number | null;
+
+export interface SqlConnection {
+  /** Runs one statement and returns its rows as arrays of column values. */
+  executeStatement(statement: string, parameters: SqlValue[]): Promise<unknown[][]>;
+  close(): Promise<void>;
+}
+
+export interface SqlDriver {
+  openConnection(): Promise<SqlConnection>;
+  /** Removes the database's files. The connection is closed first. */
+  deleteDatabase(): Promise<void>;
+}
+
+export type Transaction = Pick<SqliteRemoteDatabase, 'select' | 'insert' | 'update' | 'delete' | 'run' | 'values'>;
+
+export interface Database {
+  /** Runs work atomically. The first call opens and migrates the database. Calls must not be nested. */
+  runTransaction<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
+  /** Deletes the database. The next transaction creates an empty one. */
+  erase(): Promise<void>;
+}
+
+interface OpenDatabase {
+  connection: SqlConnection;
+  orm: SqliteRemoteDatabase;
+}
+
+async function applyMigrations(tx: Transaction, migrations: typeof MIGRATIONS): Promise<void> {
+  const [versionRow] = await tx.values<[number]>(sql`pragma user_version`);
+  const schemaVersion = versionRow?.[0] ?? 0;
+  if (schemaVersion > migrations.length) {
+    throw new Error(`Unsupported database schema version ${schemaVersion}; expected at most ${migrations.length}`);
+  }
+  if (schemaVersion === migrations.length) return;
+
+  for (const statement of migrations.slice(schemaVersion).flat()) await tx.run(sql.raw(statement));
+  await tx.run(sql.raw(`pragma user_version = ${migrations.length}`));
+}
+
+async function openDatabase(driver: SqlDriver, migrations: typeof MIGRATIONS): Promise<OpenDatabase> {
+  const connection = await driver.openConnection();
+  const orm = drizzle(async (statement, parameters) => ({
+    rows: await connection.executeStatement(statement, parameters),
+  }));
+  try {
+    await orm.transaction((tx) => applyMigrations(tx, migrations));
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+  return { connection, orm };
+}
+
+export function createDatabase(driver: SqlDriver, migrations: typeof MIGRATIONS = MIGRATIONS): Database {
+  // SQLite rejects overlapping transactions on one connection.
+  const enqueueTask = createSerialQueue();
+  let database: OpenDatabase | null = null;
+
+  return {
+    runTransaction: (work) =>
+      enqueueTask(async () => {
+        database ??= await openDatabase(driver, migrations);
+        return database.orm.transaction(work);
+      }),
+    erase: () =>
+      enqueueTask(async () => {
+        await database?.connection.close();
+        database = null;
+        await driver.deleteDatabase();
+      }),
+  };
+}

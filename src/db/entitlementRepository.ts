@@ -1,0 +1,16 @@
+import type { Entitlement } from '@/types/billing';
+
+import type { Transaction } from './database';
+import { selectFirstRow } from './queryHelpers';
+import { entitlements, SINGLETON_ROW_ID } from './schema';
+
+export function findEntitlement(tx: Transaction): Promise<Entitlement | null> {
+  return selectFirstRow(tx.select().from(entitlements));
+}
+
+export async function upsertEntitlement(tx: Transaction, entitlement: Entitlement): Promise<void> {
+  await tx
+    .insert(entitlements)
+    .values({ id: SINGLETON_ROW_ID, ...entitlement })
+    .onConflictDoUpdate({ target: entitlements.id, set: entitlement });
+}

@@ -1,0 +1,25 @@
+import { and, eq } from 'drizzle-orm';
+
+import type { DateRange } from '@/types/calendar';
+import type { PriorityChoice } from '@/types/dayPlan';
+
+import type { Transaction } from './database';
+import { matchDateRange } from './queryHelpers';
+import { priorityChoices } from './schema';
+
+/** Returns the choices in range, in the order in which they were made. */
+export function listPriorityChoices(tx: Transaction, range: DateRange): Promise<PriorityChoice[]> {
+  const { id, date } = priorityChoices;
+  return tx.select().from(priorityChoices).where(matchDateRange(date, range)).orderBy(date, id);
+}
+
+export async function insertPriorityChoice(tx: Transaction, choice: PriorityChoice): Promise<void> {
+  await tx.insert(priorityChoices).values(choice);
+}
+
+export async function deletePriorityChoice(tx: Transaction, choice: PriorityChoice): Promise<void> {
+  const { date, actionId, kind } = priorityChoices;
+  await tx
+    .delete(priorityChoices)
+    .where(and(eq(date, choice.date), eq(actionId, choice.actionId), eq(kind, choice.kind)));
+}

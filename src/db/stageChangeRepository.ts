@@ -1,0 +1,24 @@
+import { desc, eq } from 'drizzle-orm';
+
+import type { StageChange, StageTransition } from '@/types/plan';
+
+import type { Transaction } from './database';
+import { selectFirstRow } from './queryHelpers';
+import { stageChanges } from './schema';
+
+export async function insertStageChange(tx: Transaction, transition: StageTransition): Promise<void> {
+  await tx.insert(stageChanges).values({ ...transition, isAcknowledged: false });
+}
+
+/** Returns every change, oldest first. */
+export function listStageChanges(tx: Transaction): Promise<StageChange[]> {
+  return tx.select().from(stageChanges).orderBy(stageChanges.id);
+}
+
+export function findLatestStageChange(tx: Transaction): Promise<StageChange | null> {
+  return selectFirstRow(tx.select().from(stageChanges).orderBy(desc(stageChanges.id)).limit(1));
+}
+
+export async function markStageChangeAcknowledged(tx: Transaction, stageChangeId: number): Promise<void> {
+  await tx.update(stageChanges).set({ isAcknowledged: true }).where(eq(stageChanges.id, stageChangeId));
+}
