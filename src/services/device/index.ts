@@ -1,0 +1,20 @@
+import { createDatabase } from '@/db/database';
+
+import type { Services } from '../interfaces';
+import type { Clock } from '../interfaces/clock';
+import { getLocaleSettings } from './localeSettings';
+import { createSqliteDriver } from './sqliteDriver';
+import { createStoreBilling } from './storeBilling';
+import { SystemDateTimePicker } from './SystemDateTimePicker';
+
+/** Wires every service to the phone. Creating a service does no I/O. */
+export function createDeviceServices(): Services {
+  const clock: Clock = { getNow: () => new Date() };
+  return {
+    clock,
+    locale: getLocaleSettings(),
+    database: createDatabase(createSqliteDriver()),
+    billing: createStoreBilling(clock),
+    DateTimePicker: SystemDateTimePicker,
+  };
+}

@@ -1,0 +1,20 @@
+import type { ComponentType } from 'react';
+
+import type { Database } from '@/db/database';
+import type { LocaleSettings } from '@/types/preferences';
+
+import type { BillingService } from './billingService';
+import type { Clock } from './clock';
+import type { DateTimePickerProps } from './dateTimePicker';
+
+/** What the plan's use cases need. None of it requires a phone, so they also run in Node. */
+export interface CoreServices {
+  clock: Clock;
+  database: Database;
+  locale: LocaleSettings;
+}
+
+export interface Services extends CoreServices {
+  billing: BillingService;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}

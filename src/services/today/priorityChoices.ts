@@ -1,0 +1,18 @@
+import { deletePriorityChoice, insertPriorityChoice } from '@/db/priorityChoiceRepository';
+
+import type { CoreServices } from '../interfaces';
+import type { PlannedActionKey } from './completions';
+
+// A choice changes the plan's inputsHash, so the next loadTodayOverview regenerates the plan.
+
+export function replacePriorityAction({ database }: CoreServices, key: PlannedActionKey): Promise<void> {
+  return database.runTransaction((tx) => insertPriorityChoice(tx, { ...key, kind: 'declined' }));
+}
+
+export function reducePriorityAction({ database }: CoreServices, key: PlannedActionKey): Promise<void> {
+  return database.runTransaction((tx) => insertPriorityChoice(tx, { ...key, kind: 'reduced' }));
+}
+
+export function restorePriorityAction({ database }: CoreServices, key: PlannedActionKey): Promise<void> {
+  return database.runTransaction((tx) => deletePriorityChoice(tx, { ...key, kind: 'reduced' }));
+}
