@@ -1,0 +1,16 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { SheetHost } from '@/components/navigation/SheetHost';
+
+// A screen that a link or a notification opens gets the tabs beneath it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MainLayout(): ReactElement {
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <SheetHost />
+    </>
+  );
+}

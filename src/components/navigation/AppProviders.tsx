@@ -1,0 +1,27 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { ServicesContext } from '@/contexts/ServicesContext';
+import { createQueryClient } from '@/hooks/queryClient';
+import { useQueryFocus } from '@/hooks/useQueryFocus';
+import type { Services } from '@/services/interfaces';
+
+interface AppProvidersProps {
+  services: Services;
+  children: ReactNode;
+}
+
+export function AppProviders({ services, children }: AppProvidersProps): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+
+  useQueryFocus();
+
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>
+        <GestureHandlerRootView>{children}</GestureHandlerRootView>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}

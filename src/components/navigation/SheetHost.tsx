@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { CheckInForm } from '@/components/checkIn/CheckInForm';
+import { Sheet } from '@/components/ui/Sheet';
+import { useToday } from '@/hooks/useToday';
+import { closeSheet, useSheetStore } from '@/stores/sheetStore';
+
+/** Shows the sheets that any screen or reminder can open. */
+export function SheetHost(): ReactElement | null {
+  const { sheetName, isOpen, openCount } = useSheetStore();
+  const today = useToday();
+
+  if (!today) return null;
+  const formKey = `${today.dayPlan.date} ${openCount}`;
+  return (
+    <Sheet isOpen={isOpen} onClose={closeSheet}>
+      {sheetName === 'checkIn' && <CheckInForm key={formKey} today={today} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { BookOpenIcon } from '@/components/ui/icons';
+import { Row } from '@/components/ui/Row';
+import { TextButton } from '@/components/ui/TextButton';
+import { colors } from '@/constants/theme';
+import type { SourceTopic } from '@/types/sourceNote';
+
+interface SourceNoteLinkProps {
+  topic: SourceTopic;
+  label?: string;
+}
+
+export function SourceNoteLink({ topic, label = 'Read the source note' }: SourceNoteLinkProps): ReactElement {
+  return (
+    <Row>
+      <TextButton
+        icon={BookOpenIcon}
+        label={label}
+        color={colors.textOnHero}
+        onPress={() => router.push(`/sources/${topic}`)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+
+import { startWalk } from '@/services/today/walk';
+import { openSheet } from '@/stores/sheetStore';
+import type { DayPlan, PriorityType } from '@/types/dayPlan';
+
+import { useServiceMutation } from './useServiceMutation';
+
+/** Returns a function that opens the screen that carries out the priority of dayPlan. */
+export function usePriorityFlow({ date, priorityId, priorityType, priorityDetails }: DayPlan): () => void {
+  const { mutate: beginWalk } = useServiceMutation(startWalk, { onSuccess: () => router.navigate('/walk') });
+  const flowOpeners: Record<PriorityType, () => void> = {
+    meal: () => router.navigate('/meals/photo'),
+    workout: () => router.navigate('/workout/today'),
+    weigh: () => openSheet('weighIn'),
+    winddown: () => router.navigate(`/wind-down/${priorityDetails.windDownId}`),
+    walk: () => beginWalk({ date, actionId: priorityId }),
+  };
+  return flowOpeners[priorityType];
+}

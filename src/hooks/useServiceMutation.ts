@@ -1,0 +1,32 @@
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { ValidationError } from '@/domain/validation';
+import type { Services } from '@/services/interfaces';
+import { showToast } from '@/stores/toastStore';
+
+interface ServiceMutationOptions<Result, Variables> {
+  /** Runs before the use case, for an optimistic update. */
+  onMutate?: (variables: Variables) => void | Promise<void>;
+  /** Runs before queries are refetched, also when the component has unmounted. */
+  onSuccess?: (result: Result, variables: Variables) => void;
+}
+
+export function describeError(error: Error): string {
+  return error instanceof ValidationError ? error.message : 'That didn’t work. Please try again.';
+}
+
+/** Runs a use case, reports a failure in a toast, and then refetches every query on screen. */
+export function useServiceMutation<Result, Variables = void>(
+  runUseCase: (services: Services, variables: Variables) => Promise<Result>,
+  options: ServiceMutationOptions<Result, Variables> = {},
+): UseMutationResult<Result, Error, Variables> {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (variables) => runUseCase(services, variables),
+    onError: (error) => showToast({ message: describeError(error) }),
+    onSettled: () => queryClient.invalidateQueries(),
+    ...options,
+  });
+}
