@@ -1,0 +1,59 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
+
+import { AppProviders } from '@/components/navigation/AppProviders';
+import { resetStores } from '@/stores/resetStores';
+
+const appStateListeners = new Set<(state: string) => void>();
+
+/** Lets pending database work, query notifications and short animations finish. */
+export async function flushUpdates(durationMs = 100) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+/** Launches the app's real routes with services. */
+export async function renderApp(services, initialUrl = '/') {
+  resetStores();
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+  renderRouter('./src/app', {
+    initialUrl,
+    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+  });
+  await flushUpdates();
+  await flushUpdates();
+}
+
+export async function relaunchApp(services, initialUrl = '/') {
+  screen.unmount();
+  await renderApp(services, initialUrl);
+}
+
+export async function setAppState(state: 'active' | 'background') {
+  act(() => appStateListeners.forEach((listener) => listener(state)));
+  await flushUpdates();
+}
+
+export async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  await flushUpdates();
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export async function enterText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await flushUpdates();
+}
+
+/** Selects instant in the open date or time picker. */
+export async function pickInstant(instant: Date) {
+  fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'change', instant);
+  await flushUpdates();
+}
