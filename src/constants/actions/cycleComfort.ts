@@ -8,7 +8,7 @@ export const CYCLE_COMFORT_ACTIONS: readonly DailyAction[] = [
     occasion: 'anyTime',
     icon: 'heart',
     title: 'Curl up with something warm',
-    detail: '6 guided minutes, with a blanket or heat pad',
+    detail: '6 guided minutes, under a blanket',
     durationMinutes: 6,
     reducedVariant: {
       title: 'Rest warm hands on your belly',
@@ -28,11 +28,11 @@ export const CYCLE_COMFORT_ACTIONS: readonly DailyAction[] = [
     occasion: 'anyTime',
     icon: 'footprints',
     title: 'Walk only as far as feels nice',
-    detail: 'Up to 10 minutes, in something loose',
+    detail: 'Up to 10 minutes, in loose clothes',
     durationMinutes: 10,
     reducedVariant: {
       title: 'Get a breath of air',
-      detail: '3 slow minutes, then back to comfort',
+      detail: '3 slow minutes on foot, then rest',
       durationMinutes: 3,
     },
     benefit: 'it’s fine to let comfort set the pace',
@@ -47,7 +47,7 @@ export const CYCLE_COMFORT_ACTIONS: readonly DailyAction[] = [
     occasion: 'anyTime',
     icon: 'stretch',
     title: 'Loosen your hips and lower back',
-    detail: '5 minutes of slow circles and side bends',
+    detail: '5 minutes of slow circles and bends',
     durationMinutes: 5,
     reducedVariant: {
       title: 'Sway gently from side to side',
@@ -66,7 +66,7 @@ export const CYCLE_COMFORT_ACTIONS: readonly DailyAction[] = [
     occasion: 'anyTime',
     icon: 'heart',
     title: 'Change into something soft',
-    detail: 'A loose waistband and your cosiest socks',
+    detail: 'A loose waistband and cosy socks',
     durationMinutes: 3,
     reducedVariant: {
       title: 'Loosen anything that digs in',

@@ -2,6 +2,7 @@ import type { ActionVariant, DailyAction, Situation } from '@/types/action';
 import { BODY_PATTERNS } from '@/types/profile';
 import type { WindDownId } from '@/types/rest';
 
+import { WEEKLY_FOCUSES } from '../weeklyFocuses';
 import { DAILY_ACTIONS } from './index';
 
 const WIND_DOWN_DURATION_MINUTES: Record<WindDownId, number> = {
@@ -34,8 +35,12 @@ function getVariantText(variant: ActionVariant): string {
   return `${variant.title}. ${variant.detail}`;
 }
 
+function getBenefits(action: DailyAction): string[] {
+  return [action.benefit, action.reducedVariant.benefit].filter((benefit) => benefit !== undefined);
+}
+
 function getActionText(action: DailyAction): string {
-  return [...getVariants(action).map(getVariantText), action.benefit].join('. ');
+  return [...getVariants(action).map(getVariantText), ...getBenefits(action)].join('. ');
 }
 
 function filterBySituation(situation: Situation): DailyAction[] {
@@ -51,6 +56,7 @@ function filterNotExcluded(actions: DailyAction[], situation: Situation): DailyA
 }
 
 const variants = DAILY_ACTIONS.flatMap(getVariants);
+const benefits = DAILY_ACTIONS.flatMap(getBenefits);
 
 describe('DAILY_ACTIONS structure', () => {
   it('has unique ids', () => {
@@ -122,16 +128,27 @@ describe('DAILY_ACTIONS text', () => {
     expect(texts.filter((text) => text.length > maxLength)).toEqual([]);
   });
 
+  it('limits the detail of habit actions to 35 characters after substitution', () => {
+    const habitActionIds = Object.values(WEEKLY_FOCUSES).map((focus) => focus.habitActionId);
+    const habitVariants = DAILY_ACTIONS.filter((action) => habitActionIds.includes(action.id)).flatMap(getVariants);
+
+    expect(habitVariants.filter((variant) => expandPlaceholders(variant.detail).length > 35)).toEqual([]);
+  });
+
   it('has no full stop in detail', () => {
     expect(variants.filter((variant) => variant.detail.includes('.'))).toEqual([]);
   });
 
   it('writes benefit as a lower-case clause of at most 70 characters', () => {
-    expect(DAILY_ACTIONS.filter((action) => !/^[^A-Z.]{1,70}$/.test(expandPlaceholders(action.benefit)))).toEqual([]);
+    expect(benefits.filter((benefit) => !/^[^A-Z.]{1,70}$/.test(expandPlaceholders(benefit)))).toEqual([]);
   });
 
   it('has no "and" in benefit', () => {
-    expect(DAILY_ACTIONS.filter((action) => /\band\b/.test(action.benefit))).toEqual([]);
+    expect(benefits.filter((benefit) => /\band\b/.test(benefit))).toEqual([]);
+  });
+
+  it('sets reducedVariant.benefit only when it differs from benefit', () => {
+    expect(DAILY_ACTIONS.filter((action) => action.reducedVariant.benefit === action.benefit)).toEqual([]);
   });
 
   it.each([
@@ -218,6 +235,12 @@ describe('DAILY_ACTIONS situations', () => {
     const windDowns = filterBySituation('recovery').filter((action) => action.type === 'winddown');
 
     expect(windDowns.filter((action) => !action.windDownId)).toEqual([]);
+  });
+
+  it.each<Situation>(['poorSleep', 'recovery'])('has no time placeholder in %s wind-downs', (situation) => {
+    const windDowns = filterBySituation(situation).filter((action) => action.type === 'winddown');
+
+    expect(windDowns.filter((action) => /\{(wake|bed)/.test(getActionText(action)))).toEqual([]);
   });
 
   it('limits hunger actions to meals with a specific occasion', () => {
