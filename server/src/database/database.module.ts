@@ -2,7 +2,7 @@ import { Module } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import type { Environment } from '../config/environment.js';
-import { createDataSourceOptions } from './data-source-options.js';
+import { createDataSourceOptions, DATABASE_TIMEOUT_MS } from './data-source-options.js';
 
 @Module({
   imports: [
@@ -10,6 +10,7 @@ import { createDataSourceOptions } from './data-source-options.js';
       inject: [ConfigService],
       useFactory: (config: ConfigService<Environment, true>) => ({
         ...createDataSourceOptions(config.get('DATABASE_URL', { infer: true })),
+        extra: { query_timeout: DATABASE_TIMEOUT_MS },
         // An instance that starts during a database outage waits for the database instead of exiting.
         retryAttempts: Infinity,
       }),

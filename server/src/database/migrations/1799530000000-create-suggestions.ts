@@ -4,7 +4,7 @@ export class CreateSuggestions1799530000000 implements MigrationInterface {
   async up(queryRunner: QueryRunner): Promise<void> {
     await queryRunner.query(`
       CREATE TYPE suggestion_category AS ENUM (
-        'general', 'sweet', 'fruit', 'addVegetables', 'addProtein', 'starchHeavy', 'balanced'
+        'general', 'sweet', 'fruit', 'addVegetables', 'addProtein', 'starchHeavy', 'balanced', 'hasVegetables'
       )
     `);
     await queryRunner.query(`
