@@ -6,6 +6,9 @@ export default defineConfig({
     include: ['{src,scripts}/**/*.spec.ts', 'test/**/*.e2e-spec.ts'],
     globalSetup: 'test/support/global-setup.ts',
     env: { DATABASE_URL: getTestDatabaseUrl() },
+    // Inference threads inherit this loader. They run outside Vitest's transform and import TypeScript source.
+    execArgv: ['--import', '@swc-node/register/esm-register'],
+    unstubEnvs: true,
     maxWorkers: 2,
     testTimeout: 60_000,
     hookTimeout: 60_000,

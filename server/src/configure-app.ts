@@ -9,6 +9,8 @@ export function configureApp(app: NestExpressApplication): void {
   const config = app.get<ConfigService<Environment, true>>(ConfigService);
   const nodeEnv = config.get('NODE_ENV', { infer: true });
 
+  // Express derives request.ip, the key of the rate limit, from X-Forwarded-For across this many hops.
+  app.set('trust proxy', config.get('TRUSTED_PROXY_COUNT', { infer: true }));
   app.use(helmet());
   app.enableCors({ origin: getAllowedOrigins(nodeEnv, config.get('CORS_ORIGINS', { infer: true })) });
 }

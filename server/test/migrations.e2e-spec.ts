@@ -1,32 +1,21 @@
-import { randomBytes } from 'node:crypto';
 import { DataSource } from 'typeorm';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
-import { parseEnvironment } from '../src/config/environment.js';
 import { createDataSourceOptions } from '../src/database/data-source-options.js';
 import { prepareDatabase } from '../src/database/prepare-database.js';
-
-const { DATABASE_URL } = parseEnvironment(process.env);
-
-function openDataSource(databaseUrl: string): Promise<DataSource> {
-  return new DataSource(createDataSourceOptions(databaseUrl)).initialize();
-}
+import { createTemporaryDatabase, type TemporaryDatabase } from './support/temporary-database.js';
 
 describe('prepareDatabase on a missing database', () => {
-  const databaseName = `evenday_migrations_${randomBytes(4).toString('hex')}`;
-  const databaseUrl = new URL(DATABASE_URL);
-  databaseUrl.pathname = databaseName;
+  let database: TemporaryDatabase;
   let dataSource: DataSource;
 
   beforeEach(async () => {
-    await prepareDatabase(databaseUrl.href);
-    dataSource = await openDataSource(databaseUrl.href);
+    database = await createTemporaryDatabase();
+    dataSource = await new DataSource(createDataSourceOptions(database.url)).initialize();
   });
 
   afterEach(async () => {
     await dataSource.destroy();
-    const testDataSource = await new DataSource({ type: 'postgres', url: DATABASE_URL }).initialize();
-    await testDataSource.query(`DROP DATABASE ${databaseName}`);
-    await testDataSource.destroy();
+    await database.drop();
   });
 
   it('creates a schema that matches the entities', async () => {
@@ -36,7 +25,7 @@ describe('prepareDatabase on a missing database', () => {
   });
 
   it('applies each migration once when it runs twice', async () => {
-    await prepareDatabase(databaseUrl.href);
+    await prepareDatabase(database.url);
 
     expect(await dataSource.query('SELECT name FROM migrations')).toHaveLength(dataSource.migrations.length);
   });

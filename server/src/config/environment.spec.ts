@@ -32,6 +32,11 @@ describe('parseEnvironment', () => {
     ['PORT', '70000'],
     ['CORS_ORIGINS', '*'],
     ['CORS_ORIGINS', 'https://example.com/path'],
+    ['TRUSTED_PROXY_COUNT', 'true'],
+    ['RATE_LIMIT_REQUEST_COUNT', '0'],
+    ['RATE_LIMIT_WINDOW_SECONDS', '-1'],
+    ['INFERENCE_WORKER_COUNT', '1.5'],
+    ['INFERENCE_QUEUE_SIZE', '0'],
   ])('rejects %s=%s', (name, value) => {
     expect(() => parseEnvironment({ [name]: value })).toThrow(name);
   });

@@ -8,7 +8,7 @@ import { configureApp } from '../../src/configure-app.js';
 /** Starts the application on an ephemeral loopback port with the test database, default settings and overrides. */
 export async function startTestApp(overrides: Partial<Environment> = {}): Promise<NestExpressApplication> {
   const environment: Environment = {
-    ...parseEnvironment({ NODE_ENV: 'test', DATABASE_URL: process.env.DATABASE_URL }),
+    ...parseEnvironment({ NODE_ENV: 'test', DATABASE_URL: process.env.DATABASE_URL, INFERENCE_WORKER_COUNT: 1 }),
     ...overrides,
   };
   const testingModule = await Test.createTestingModule({ imports: [AppModule] })
