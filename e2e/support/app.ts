@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 const DEV_SETTINGS_KEY = 'evenday-dev-settings';
 
@@ -99,4 +99,13 @@ export async function replacePriorityUntil(page: Page, buttonName: string) {
     if (!(await getButton(page, buttonName).isVisible())) await pressButton(page, 'Another');
     await expect(getButton(page, buttonName)).toBeVisible({ timeout: 1000 });
   }).toPass({ intervals: [0], timeout: 30_000 });
+}
+
+export async function swipeLeft(page: Page, row: Locator) {
+  await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await row.hover();
+  const { x, y, height } = (await row.boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(x, y + height / 2, { steps: 12 });
+  await page.mouse.up();
 }

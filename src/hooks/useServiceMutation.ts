@@ -10,6 +10,8 @@ interface ServiceMutationOptions<Result, Variables> {
   onMutate?: (variables: Variables) => void | Promise<void>;
   /** Runs before queries are refetched, also when the component has unmounted. */
   onSuccess?: (result: Result, variables: Variables) => void;
+  /** Set when the caller shows the error beside its form, in place of the toast. */
+  isErrorInline?: boolean;
 }
 
 export function describeError(error: Error): string {
@@ -19,14 +21,17 @@ export function describeError(error: Error): string {
 /** Runs a use case, reports a failure in a toast, and then refetches every query on screen. */
 export function useServiceMutation<Result, Variables = void>(
   runUseCase: (services: Services, variables: Variables) => Promise<Result>,
-  options: ServiceMutationOptions<Result, Variables> = {},
+  { onMutate, onSuccess, isErrorInline }: ServiceMutationOptions<Result, Variables> = {},
 ): UseMutationResult<Result, Error, Variables> {
   const services = useServices();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (variables) => runUseCase(services, variables),
-    onError: (error) => showToast({ message: describeError(error) }),
+    onMutate,
+    onSuccess,
+    onError: (error) => {
+      if (!isErrorInline) showToast({ message: describeError(error) });
+    },
     onSettled: () => queryClient.invalidateQueries(),
-    ...options,
   });
 }

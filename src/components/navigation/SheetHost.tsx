@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { CheckInForm } from '@/components/checkIn/CheckInForm';
+import { WeighInForm } from '@/components/progress/WeighInForm';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToday } from '@/hooks/useToday';
 import { closeSheet, useSheetStore } from '@/stores/sheetStore';
 
 /** Shows the sheets that any screen or reminder can open. */
 export function SheetHost(): ReactElement | null {
-  const { sheetName, isOpen, openCount } = useSheetStore();
+  const { sheetName, isOpen, editedEntry, openCount } = useSheetStore();
   const today = useToday();
 
   if (!today) return null;
@@ -15,6 +16,14 @@ export function SheetHost(): ReactElement | null {
   return (
     <Sheet isOpen={isOpen} onClose={closeSheet}>
       {sheetName === 'checkIn' && <CheckInForm key={formKey} today={today} />}
+      {sheetName === 'weighIn' && (
+        <WeighInForm
+          key={formKey}
+          units={today.profile.units}
+          lastWeightKg={today.lastWeightKg}
+          editedEntry={editedEntry}
+        />
+      )}
     </Sheet>
   );
 }

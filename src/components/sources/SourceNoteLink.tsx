@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { BookOpenIcon } from '@/components/ui/icons';
 import { Row } from '@/components/ui/Row';
 import { TextButton } from '@/components/ui/TextButton';
-import { colors } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import type { SourceTopic } from '@/types/sourceNote';
 
 interface SourceNoteLinkProps {
@@ -14,7 +15,7 @@ interface SourceNoteLinkProps {
 
 export function SourceNoteLink({ topic, label = 'Read the source note' }: SourceNoteLinkProps): ReactElement {
   return (
-    <Row>
+    <Row style={styles.link}>
       <TextButton
         icon={BookOpenIcon}
         label={label}
@@ -24,3 +25,8 @@ export function SourceNoteLink({ topic, label = 'Read the source note' }: Source
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // The link keeps its 44-point target and takes only the height of its text.
+  link: { marginVertical: -spacing.md },
+});

@@ -44,7 +44,7 @@ export function PriorityExplanation({ dayPlan }: PriorityExplanationProps): Reac
   }));
 
   return (
-    <Column gap="md" style={styles.explanation}>
+    <Column gap="lg" style={styles.explanation}>
       <AppText variant="label" role="heading" color={colors.textOnHero}>
         What shaped today
       </AppText>
@@ -55,5 +55,5 @@ export function PriorityExplanation({ dayPlan }: PriorityExplanationProps): Reac
 }
 
 const styles = StyleSheet.create({
-  explanation: { paddingTop: spacing.lg, borderTopWidth: 1, borderTopColor: colors.borderHighlight },
+  explanation: { paddingVertical: spacing.lg, borderTopWidth: 1, borderTopColor: colors.borderHighlight },
 });

@@ -16,6 +16,7 @@ export interface TodayOverview {
   profile: Profile;
   plan: Plan;
   trendKg: number;
+  lastWeightKg: number;
   /** Its items are those that the user's tier sees. */
   dayPlan: DayPlan;
   lockedItemCount: number;
@@ -48,6 +49,7 @@ export function loadTodayOverview(services: CoreServices): Promise<TodayOverview
       profile,
       plan,
       trendKg,
+      lastWeightKg: points.at(-1)?.weightKg ?? profile.startWeightKg,
       dayPlan: { ...dayPlan, items, isPriorityDone: isDone(dayPlan.priorityId) },
       lockedItemCount: dayPlan.items.length - items.length,
       unplannedCompletions: completions.filter((completion) => !visibleIds.includes(completion.actionId)),

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { PlateauSummaryCard } from '@/components/path/PlateauSummaryCard';
 import { SafetyCard } from '@/components/progress/SafetyCard';
 import { CheckInPrompt } from '@/components/today/CheckInPrompt';
 import { CheckInSummary } from '@/components/today/CheckInSummary';
@@ -32,6 +33,7 @@ export default function TodayScreen(): ReactElement {
       <PriorityCard dayPlan={dayPlan} isInProgress={today.isPriorityInProgress} />
       {safetyConcern && <SafetyCard concern={safetyConcern} />}
       <Checklist today={today} />
+      {plan.stage === 'plateauReview' && <PlateauSummaryCard />}
       <WeekSection today={today} />
     </Screen>
   );

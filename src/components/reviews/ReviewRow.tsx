@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Chip } from '@/components/ui/Chip';
+import { LockIcon, NotebookTextIcon } from '@/components/ui/icons';
+import { ListRow } from '@/components/ui/ListRow';
+import { useServices } from '@/contexts/ServicesContext';
+import { openPaywall } from '@/hooks/useAccess';
+import { useCalendarDate } from '@/hooks/useCalendarDate';
+import type { WeeklyReview } from '@/types/review';
+import { formatDateRange } from '@/utils/dateFormat';
+import { getWeekRange } from '@/utils/localDate';
+
+interface ReviewRowProps {
+  review: WeeklyReview;
+  isLocked: boolean;
+}
+
+export function ReviewRow({ review, isLocked }: ReviewRowProps): ReactElement {
+  const { locale } = useServices();
+  const title = formatDateRange(getWeekRange(review.weekStart), useCalendarDate(), locale);
+  const reviewPath = `/reviews/${review.weekStart}`;
+
+  if (isLocked) {
+    return (
+      <ListRow
+        icon={LockIcon}
+        title={title}
+        caption="Weekly review"
+        trailing={<Chip label="Upgrade" />}
+        onPress={() => openPaywall('weeklyReviews', reviewPath)}
+      />
+    );
+  }
+  return (
+    <ListRow
+      icon={NotebookTextIcon}
+      title={title}
+      caption={`Next: ${review.adjustment.toLowerCase()}`}
+      onPress={() => router.push(reviewPath)}
+    />
+  );
+}

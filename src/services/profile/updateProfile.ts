@@ -1,0 +1,20 @@
+import { upsertProfile } from '@/db/profileRepository';
+import { assertValid, getProfileError } from '@/domain/validation';
+import type { ProfileAnswers } from '@/types/profile';
+
+import type { CoreServices } from '../interfaces';
+import { advancePlan, runWithPlan } from '../plan/advancePlan';
+
+interface ProfileUpdate {
+  answers: ProfileAnswers;
+  /** Saving a goal, even an unchanged one, is the only way out of maintenance. */
+  isGoalSaved: boolean;
+}
+
+export async function updateProfile(services: CoreServices, { answers, isGoalSaved }: ProfileUpdate): Promise<void> {
+  await runWithPlan(services, async (tx, { profile, trendKg }) => {
+    assertValid(getProfileError(answers, { currentWeightKg: trendKg, savedGoalWeightKg: profile.goalWeightKg }));
+    await upsertProfile(tx, { ...profile, ...answers, trainingDaysPerWeek: answers.trainingWeekdays.length });
+    await advancePlan(tx, services, isGoalSaved ? 'goalSaved' : 'open');
+  });
+}
