@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppRoot } from '@/AppRoot';
 import { colors } from '@/constants/theme';
 
+import { NotificationBanner } from './browser/NotificationBanner';
 import { devServices } from './devServices';
 import { useDevSettings } from './devSettings';
 import { DevPanel } from './panel/DevPanel';
@@ -24,6 +25,7 @@ export function DevRoot(): ReactElement {
 
   return (
     <SafeAreaProvider style={styles.root}>
+      <NotificationBanner />
       <View style={styles.app}>
         {isAppMounted ? (
           <AppRoot key={launchCount} services={devServices} />

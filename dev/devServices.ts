@@ -12,7 +12,7 @@ const clock: Clock = { getNow: () => new Date(Date.now() + useDevSettings.getSta
 
 export const devServices: Services = {
   ...createDeviceServices(),
-  ...(Platform.OS === 'web' && createBrowserServices()),
+  ...(Platform.OS === 'web' && createBrowserServices(clock)),
   clock,
   billing: createFakeBilling(clock, useDevSettings),
 };

@@ -8,9 +8,15 @@ import { INITIAL_FAKE_STORE_STATE, type FakeStoreState } from './fakes/fakeBilli
 export interface DevSettings extends FakeStoreState {
   clockOffsetMs: number;
   isPanelHidden: boolean;
+  notificationPermission: 'granted' | 'denied';
 }
 
-const INITIAL_DEV_SETTINGS: DevSettings = { ...INITIAL_FAKE_STORE_STATE, clockOffsetMs: 0, isPanelHidden: false };
+const INITIAL_DEV_SETTINGS: DevSettings = {
+  ...INITIAL_FAKE_STORE_STATE,
+  clockOffsetMs: 0,
+  isPanelHidden: false,
+  notificationPermission: 'granted',
+};
 
 const phoneStorage: StateStorage = {
   getItem: (key) => Storage.getItemSync(key),

@@ -6,7 +6,9 @@ const releaseConfig = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
 
-config.watchFolders.push(...['../src', '../assets', '../modules'].map((directory) => path.join(__dirname, directory)));
+config.watchFolders.push(
+  ...['../src', '../assets', '../modules', '../test/fakes'].map((directory) => path.join(__dirname, directory)),
+);
 config.resolver.assetExts.push('wasm');
 config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
 

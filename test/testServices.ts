@@ -13,6 +13,7 @@ import { REPLAY_LOCALE } from '../dev/replay/replayInMemory';
 import { replayScenario } from '../dev/replay/replayScenario';
 import type { Scenario } from '../dev/replay/scenario';
 import { buildProfileAnswers, MONDAY } from './builders';
+import { createFakeReminderScheduler } from './fakes/fakeReminderScheduler';
 
 const ACTIVE_SUBSCRIPTION = { subscriptionExpiresAt: '2099-01-01T00:00:00.000Z' };
 
@@ -25,6 +26,8 @@ export function createTestServices() {
     locale: REPLAY_LOCALE,
     database: createDatabase(createMemorySqlDriver()),
     billing: createFakeBilling(clock, fakeStore),
+    reminderScheduler: createFakeReminderScheduler(),
+    systemSettings: { openAppSettings: jest.fn(), openExactAlarmSettings: jest.fn() },
     DateTimePicker: 'DateTimePicker',
     fakeStore,
     setDateAndTime: (date: string, time = '08:00') => clock.setNow(combineDateAndTime(date, time)),

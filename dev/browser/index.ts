@@ -1,8 +1,17 @@
 import type { Services } from '@/services/interfaces';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { createBrowserReminderScheduler } from './browserReminderScheduler';
+import type { Clock } from '@/services/interfaces/clock';
 
 /** Replaces the services that a browser lacks. */
-export function createBrowserServices(): Partial<Services> {
-  return { DateTimePicker: BrowserDateTimePicker };
+export function createBrowserServices(clock: Clock): Partial<Services> {
+  return {
+    DateTimePicker: BrowserDateTimePicker,
+    reminderScheduler: createBrowserReminderScheduler(clock),
+    systemSettings: {
+      openAppSettings: async () => alert('A phone opens its settings here. In a browser, use the dev panel.'),
+      openExactAlarmSettings: null,
+    },
+  };
 }

@@ -6,7 +6,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
 
@@ -15,6 +14,7 @@ import { useDevSettings } from '../devSettings';
 import { BILLING_OUTCOMES } from '../fakes/fakeBilling';
 import { SAMPLE_HISTORIES } from '../replay/sampleHistories';
 import { advanceClock, loadSampleHistory, setSubscription } from './devActions';
+import { SettingSelector } from './SettingSelector';
 
 const CLOCK_STEP_HOURS = { '+1 hour': 1, '+1 day': 24, '+3 days': 72, '+1 week': 168 };
 
@@ -25,7 +25,6 @@ interface DevPanelProps {
 /** Sits below the app and takes its own space, so that it covers none of the app's controls. */
 export function DevPanel({ relaunchAfter }: DevPanelProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const settings = useDevSettings();
 
   function renderButton(label: string, onPress: () => void): ReactElement {
     return <Button key={label} isCompact variant="secondary" label={label} onPress={onPress} />;
@@ -55,19 +54,18 @@ export function DevPanel({ relaunchAfter }: DevPanelProps): ReactElement {
               )}
             </Row>
           </Section>
-          <Section title="Next purchase">
-            <SegmentedControl
-              isCompact
-              label="Next purchase"
-              options={BILLING_OUTCOMES.map((outcome) => ({ value: outcome, label: outcome }))}
-              value={settings.billingOutcome}
-              onChange={(billingOutcome) => useDevSettings.setState({ billingOutcome })}
-            />
+          <Section title="Subscription">
             <Row gap="sm" isWrapping>
               {renderButton('Grant subscription', () => setSubscription(true))}
               {renderButton('Expire subscription', () => setSubscription(false))}
             </Row>
           </Section>
+          <SettingSelector title="Next purchase" name="billingOutcome" values={BILLING_OUTCOMES} />
+          <SettingSelector
+            title="Notifications in a browser"
+            name="notificationPermission"
+            values={['granted', 'denied']}
+          />
         </ScrollView>
       )}
     </SafeAreaView>

@@ -3,7 +3,6 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 
-import { AppLifecycle } from '@/components/navigation/AppLifecycle';
 import { ErrorScreen } from '@/components/navigation/ErrorScreen';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { colors } from '@/constants/theme';
@@ -71,7 +70,7 @@ export default function RootLayout(): ReactElement | null {
           <Stack.Screen name="onboarding/questions" options={{ animation: 'default', gestureEnabled: false }} />
         </Stack.Protected>
       </Stack>
-      {hasProfile && <AppLifecycle />}
+
       <ToastHost />
     </ThemeProvider>
   );

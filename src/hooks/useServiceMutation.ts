@@ -5,6 +5,8 @@ import { ValidationError } from '@/domain/validation';
 import type { Services } from '@/services/interfaces';
 import { showToast } from '@/stores/toastStore';
 
+export type ServiceMutation<Result, Variables> = UseMutationResult<Result, Error, Variables>;
+
 interface ServiceMutationOptions<Result, Variables> {
   /** Runs before the use case, for an optimistic update. */
   onMutate?: (variables: Variables) => void | Promise<void>;
@@ -22,7 +24,7 @@ export function describeError(error: Error): string {
 export function useServiceMutation<Result, Variables = void>(
   runUseCase: (services: Services, variables: Variables) => Promise<Result>,
   { onMutate, onSuccess, isErrorInline }: ServiceMutationOptions<Result, Variables> = {},
-): UseMutationResult<Result, Error, Variables> {
+): ServiceMutation<Result, Variables> {
   const services = useServices();
   const queryClient = useQueryClient();
   return useMutation({

@@ -7,6 +7,7 @@ export const REMINDER_DESTINATIONS = ['today', 'checkIn', 'weighIn', 'mealPhoto'
 export type ReminderDestination = (typeof REMINDER_DESTINATIONS)[number];
 
 export interface ReminderDraft {
+  id: string;
   kind: ReminderKind;
   time: LocalTime;
   /** Calendar weekdays for a daily reminder, and plan days for a bedtime reminder. */
@@ -17,7 +18,6 @@ export interface ReminderDraft {
 }
 
 export interface Reminder extends ReminderDraft {
-  id: string;
   enabled: boolean;
   notificationIds: string[];
 }

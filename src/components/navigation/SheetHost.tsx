@@ -3,16 +3,18 @@ import type { ReactElement } from 'react';
 import { CheckInForm } from '@/components/checkIn/CheckInForm';
 import { WeighInForm } from '@/components/progress/WeighInForm';
 import { Sheet } from '@/components/ui/Sheet';
-import { useToday } from '@/hooks/useToday';
+import type { TodayOverview } from '@/services/today/todayOverview';
 import { closeSheet, useSheetStore } from '@/stores/sheetStore';
 
-/** Shows the sheets that any screen or reminder can open. */
-export function SheetHost(): ReactElement | null {
-  const { sheetName, isOpen, editedEntry, openCount } = useSheetStore();
-  const today = useToday();
+interface SheetHostProps {
+  today: TodayOverview;
+}
 
-  if (!today) return null;
+/** Shows the sheets that any screen or reminder can open. */
+export function SheetHost({ today }: SheetHostProps): ReactElement {
+  const { sheetName, isOpen, editedEntry, openCount } = useSheetStore();
   const formKey = `${today.dayPlan.date} ${openCount}`;
+
   return (
     <Sheet isOpen={isOpen} onClose={closeSheet}>
       {sheetName === 'checkIn' && <CheckInForm key={formKey} today={today} />}

@@ -1,16 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getSceneSurfaceColor, Scene, type SceneName } from '@/components/illustrations/Scene';
+import { getSceneSurfaceColor } from '@/components/illustrations/Scene';
 import { colors, radii, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Column } from './Column';
+import { HeroScene, type HeroSceneProps } from './HeroScene';
 import { Row } from './Row';
 
-interface HeroCardProps {
-  scene: SceneName;
-  label: string;
+interface HeroCardProps extends HeroSceneProps {
   title: string;
   /** Shares the title's column, beside the accessory. */
   subtitle?: string;
@@ -34,12 +33,7 @@ export function HeroCard({
 }: HeroCardProps): ReactElement {
   return (
     <View style={[styles.card, { backgroundColor: getSceneSurfaceColor(scene) }]}>
-      <View style={styles.scene}>
-        <Scene name={scene} />
-      </View>
-      <AppText variant="label" color={colors.text} maxFontSizeMultiplier={1.4} style={styles.label}>
-        {label}
-      </AppText>
+      <HeroScene scene={scene} label={label} />
       <View style={styles.content}>
         <Column gap="sm">
           <Row>
@@ -62,7 +56,5 @@ export function HeroCard({
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.hero, borderWidth: 1, borderColor: colors.borderHighlight, overflow: 'hidden' },
-  scene: { aspectRatio: 350 / 116 },
-  label: { position: 'absolute', top: 18, left: spacing.xl, maxWidth: '62%' },
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
 });

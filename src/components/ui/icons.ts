@@ -1,18 +1,24 @@
 // Icons are imported singly, because the package's index adds 2 MB to the bundle.
 export type { LucideIcon } from 'lucide-react-native';
+export { default as AlarmClockIcon } from 'lucide-react-native/icons/alarm-clock';
 export { default as AppleIcon } from 'lucide-react-native/icons/apple';
 export { default as ArrowRightIcon } from 'lucide-react-native/icons/arrow-right';
 export { default as BeanIcon } from 'lucide-react-native/icons/bean';
 export { default as BedIcon } from 'lucide-react-native/icons/bed';
+export { default as BellIcon } from 'lucide-react-native/icons/bell';
+export { default as BellOffIcon } from 'lucide-react-native/icons/bell-off';
+export { default as BellRingIcon } from 'lucide-react-native/icons/bell-ring';
 export { default as BookOpenIcon } from 'lucide-react-native/icons/book-open';
 export { default as BuildingIcon } from 'lucide-react-native/icons/building';
 export { default as CableIcon } from 'lucide-react-native/icons/cable';
 export { default as CalendarIcon } from 'lucide-react-native/icons/calendar';
+export { default as CameraIcon } from 'lucide-react-native/icons/camera';
 export { default as CarrotIcon } from 'lucide-react-native/icons/carrot';
 export { default as ChartLineIcon } from 'lucide-react-native/icons/chart-line';
 export { default as CheckIcon } from 'lucide-react-native/icons/check';
 export { default as ChevronLeftIcon } from 'lucide-react-native/icons/chevron-left';
 export { default as ChevronRightIcon } from 'lucide-react-native/icons/chevron-right';
+export { default as CircleAlertIcon } from 'lucide-react-native/icons/circle-alert';
 export { default as ClockIcon } from 'lucide-react-native/icons/clock';
 export { default as CoffeeIcon } from 'lucide-react-native/icons/coffee';
 export { default as CompassIcon } from 'lucide-react-native/icons/compass';

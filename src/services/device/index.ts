@@ -6,6 +6,8 @@ import { getLocaleSettings } from './localeSettings';
 import { createSqliteDriver } from './sqliteDriver';
 import { createStoreBilling } from './storeBilling';
 import { SystemDateTimePicker } from './SystemDateTimePicker';
+import { createReminderScheduler } from './reminderScheduler';
+import { createSystemSettings } from './systemSettings';
 
 /** Wires every service to the phone. Creating a service does no I/O. */
 export function createDeviceServices(): Services {
@@ -15,6 +17,8 @@ export function createDeviceServices(): Services {
     locale: getLocaleSettings(),
     database: createDatabase(createSqliteDriver()),
     billing: createStoreBilling(clock),
+    reminderScheduler: createReminderScheduler(),
+    systemSettings: createSystemSettings(),
     DateTimePicker: SystemDateTimePicker,
   };
 }

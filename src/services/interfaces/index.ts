@@ -6,6 +6,8 @@ import type { LocaleSettings } from '@/types/preferences';
 import type { BillingService } from './billingService';
 import type { Clock } from './clock';
 import type { DateTimePickerProps } from './dateTimePicker';
+import type { ReminderScheduler } from './reminderScheduler';
+import type { SystemSettings } from './systemSettings';
 
 /** What the plan's use cases need. None of it requires a phone, so they also run in Node. */
 export interface CoreServices {
@@ -16,5 +18,7 @@ export interface CoreServices {
 
 export interface Services extends CoreServices {
   billing: BillingService;
+  reminderScheduler: ReminderScheduler;
+  systemSettings: SystemSettings;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

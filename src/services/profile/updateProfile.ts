@@ -1,8 +1,11 @@
 import { upsertProfile } from '@/db/profileRepository';
+import { listReminders, updateReminder } from '@/db/reminderRepository';
+import { getDefaultBedtimeReminderTime, isFollowingBedTime } from '@/domain/reminders/reminderPresets';
 import { assertValid, getProfileError } from '@/domain/validation';
 import type { ProfileAnswers } from '@/types/profile';
 
-import type { CoreServices } from '../interfaces';
+import type { Services } from '../interfaces';
+import { reconcileReminders } from '../reminders/reconcileReminders';
 import { advancePlan, runWithPlan } from '../plan/advancePlan';
 
 interface ProfileUpdate {
@@ -11,10 +14,15 @@ interface ProfileUpdate {
   isGoalSaved: boolean;
 }
 
-export async function updateProfile(services: CoreServices, { answers, isGoalSaved }: ProfileUpdate): Promise<void> {
+export async function updateProfile(services: Services, { answers, isGoalSaved }: ProfileUpdate): Promise<void> {
   await runWithPlan(services, async (tx, { profile, trendKg }) => {
     assertValid(getProfileError(answers, { currentWeightKg: trendKg, savedGoalWeightKg: profile.goalWeightKg }));
     await upsertProfile(tx, { ...profile, ...answers, trainingDaysPerWeek: answers.trainingWeekdays.length });
     await advancePlan(tx, services, isGoalSaved ? 'goalSaved' : 'open');
+
+    const followingReminders = (await listReminders(tx)).filter((reminder) => isFollowingBedTime(reminder, profile));
+    for (const { id } of followingReminders)
+      await updateReminder(tx, id, { time: getDefaultBedtimeReminderTime(answers) });
   });
+  await reconcileReminders(services);
 }

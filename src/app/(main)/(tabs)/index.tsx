@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { PlateauSummaryCard } from '@/components/path/PlateauSummaryCard';
 import { SafetyCard } from '@/components/progress/SafetyCard';
+import { BedtimeOfferCard } from '@/components/today/BedtimeOfferCard';
 import { CheckInPrompt } from '@/components/today/CheckInPrompt';
 import { CheckInSummary } from '@/components/today/CheckInSummary';
 import { Checklist } from '@/components/today/Checklist';
@@ -34,6 +35,7 @@ export default function TodayScreen(): ReactElement {
       {safetyConcern && <SafetyCard concern={safetyConcern} />}
       <Checklist today={today} />
       {plan.stage === 'plateauReview' && <PlateauSummaryCard />}
+      {!today.isBedtimeOfferDismissed && <BedtimeOfferCard sleepSchedule={profile} />}
       <WeekSection today={today} />
     </Screen>
   );
