@@ -28,6 +28,7 @@ export function createTestServices() {
     billing: createFakeBilling(clock, fakeStore),
     reminderScheduler: createFakeReminderScheduler(),
     systemSettings: { openAppSettings: jest.fn(), openExactAlarmSettings: jest.fn() },
+    keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
     DateTimePicker: 'DateTimePicker',
     fakeStore,
     setDateAndTime: (date: string, time = '08:00') => clock.setNow(combineDateAndTime(date, time)),

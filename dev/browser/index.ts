@@ -9,6 +9,8 @@ export function createBrowserServices(clock: Clock): Partial<Services> {
   return {
     DateTimePicker: BrowserDateTimePicker,
     reminderScheduler: createBrowserReminderScheduler(clock),
+    // A browser refuses a wake lock when it is headless or its tab is hidden.
+    keepAwake: { activate: () => Promise.resolve(), deactivate: () => Promise.resolve() },
     systemSettings: {
       openAppSettings: async () => alert('A phone opens its settings here. In a browser, use the dev panel.'),
       openExactAlarmSettings: null,

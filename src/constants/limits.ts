@@ -12,4 +12,6 @@ export const LIMITS = {
   hoursInBed: { min: 3, max: 16 },
   sleepHours: { min: 0, max: 16 },
   rating: { min: 1, max: 5 },
+  reps: { min: 1, max: 50 },
+  seconds: { min: 5, max: 180 },
 } satisfies Record<string, Limit>;

@@ -16,6 +16,8 @@ export const colors = {
   tabBar: 'rgba(10, 22, 40, 0.94)',
   night: '#07091F',
   nightGlow: '#191B4B',
+  exerciseTop: '#1E3A8A',
+  exerciseBottom: '#172B63',
   text: '#FFFFFF',
   textOnHero: '#D5E2EE',
   textSecondary: '#A3B1C6',

@@ -12,7 +12,7 @@ export const WIND_DOWNS: Record<WindDownId, WindDown> = {
     durationMinutes: 3,
     steps: [
       {
-        text: 'Get comfortable and let the pillow take the weight of your head.',
+        text: 'Get comfortable, and let your head rest with its full weight.',
         durationSeconds: 20,
       },
       {
@@ -123,7 +123,7 @@ export const WIND_DOWNS: Record<WindDownId, WindDown> = {
         durationSeconds: 35,
       },
       {
-        text: 'Draw your shoulder blades together for five. Release, and let your back spread into the bed.',
+        text: 'Draw your shoulder blades together for five. Release, and let your back spread and soften.',
         durationSeconds: 30,
       },
       {
@@ -161,7 +161,7 @@ export const WIND_DOWNS: Record<WindDownId, WindDown> = {
         breathing: SLOW_BREATHING,
       },
       {
-        text: 'There’s nothing left to hold up. The bed has all of you.',
+        text: 'There’s nothing left to hold up. All of you is supported.',
         durationSeconds: 20,
       },
     ],

@@ -10,7 +10,7 @@ export function useAccess(): Access | undefined {
   return useServiceQuery(['access'], loadAccess);
 }
 
-/** Opens the paywall, led by feature. After a purchase it goes back, or on to nextPath when that is given. */
-export function openPaywall(feature: PremiumFeature, nextPath?: string): void {
-  router.push({ pathname: '/paywall', params: { feature, nextPath } });
+/** Opens the paywall, led by feature. It closes itself after a purchase. */
+export function openPaywall(feature: PremiumFeature): void {
+  router.navigate({ pathname: '/paywall', params: { feature } });
 }

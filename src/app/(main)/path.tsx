@@ -11,13 +11,14 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Sheet } from '@/components/ui/Sheet';
-import { openPaywall } from '@/hooks/useAccess';
+import { usePremiumAction } from '@/hooks/usePremiumAction';
 import { useStageOverview } from '@/hooks/useStageOverview';
 import { formatWeight } from '@/utils/units';
 
 export default function StageTimelineScreen(): ReactElement {
   const overview = useStageOverview();
   const [isRateSheetOpen, setIsRateSheetOpen] = useState(false);
+  const openRateSheet = usePremiumAction('stageAdjustments', () => setIsRateSheetOpen(true));
   const header = <ScreenHeader title="Your path" />;
 
   if (!overview) return <Screen header={header} />;
@@ -40,7 +41,7 @@ export default function StageTimelineScreen(): ReactElement {
               icon={access.stageAdjustments ? GaugeIcon : LockIcon}
               title="Pace"
               caption={describeWeeklyLossRate(plan.weeklyLossRate)}
-              onPress={() => (access.stageAdjustments ? setIsRateSheetOpen(true) : openPaywall('stageAdjustments'))}
+              onPress={openRateSheet}
             />
           )}
         </ListCard>

@@ -5,8 +5,8 @@ import { Chip } from '@/components/ui/Chip';
 import { LockIcon, NotebookTextIcon } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/contexts/ServicesContext';
-import { openPaywall } from '@/hooks/useAccess';
 import { useCalendarDate } from '@/hooks/useCalendarDate';
+import { usePremiumAction } from '@/hooks/usePremiumAction';
 import type { WeeklyReview } from '@/types/review';
 import { formatDateRange } from '@/utils/dateFormat';
 import { getWeekRange } from '@/utils/localDate';
@@ -19,25 +19,24 @@ interface ReviewRowProps {
 export function ReviewRow({ review, isLocked }: ReviewRowProps): ReactElement {
   const { locale } = useServices();
   const title = formatDateRange(getWeekRange(review.weekStart), useCalendarDate(), locale);
-  const reviewPath = `/reviews/${review.weekStart}`;
+  const openReview = usePremiumAction('weeklyReviews', () => router.push(`/reviews/${review.weekStart}`));
 
-  if (isLocked) {
+  if (isLocked)
     return (
       <ListRow
         icon={LockIcon}
         title={title}
         caption="Weekly review"
         trailing={<Chip label="Upgrade" />}
-        onPress={() => openPaywall('weeklyReviews', reviewPath)}
+        onPress={openReview}
       />
     );
-  }
   return (
     <ListRow
       icon={NotebookTextIcon}
       title={title}
       caption={`Next: ${review.adjustment.toLowerCase()}`}
-      onPress={() => router.push(reviewPath)}
+      onPress={openReview}
     />
   );
 }

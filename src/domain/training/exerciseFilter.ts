@@ -1,6 +1,7 @@
 import { EXERCISES } from '@/constants/exercises';
 import type { Exercise } from '@/types/exercise';
 import { EQUIPMENT, type Profile } from '@/types/profile';
+import type { ActiveExercise } from '@/types/workout';
 
 export type TrainingPreferences = Pick<Profile, 'equipment' | 'floorWork' | 'bodyPatterns'>;
 
@@ -21,4 +22,15 @@ export function isExerciseAllowed(exercise: Exercise, preferences: TrainingPrefe
   if (exercise.floor && !preferences.floorWork) return false;
   if (exercise.loadsKnees && preferences.bodyPatterns.includes('sensitiveKnees')) return false;
   return exercise.equipment.every((equipment) => availableEquipment.includes(equipment));
+}
+
+/** Lists the allowed swaps. After a swap they include the planned exercise, so that the swap can be undone. */
+export function listAlternatives(
+  { exerciseId, swappedFrom }: Pick<ActiveExercise, 'exerciseId' | 'swappedFrom'>,
+  preferences: TrainingPreferences,
+): Exercise[] {
+  const plannedExercise = getExercise(swappedFrom ?? exerciseId);
+  return [plannedExercise, ...plannedExercise.alternatives.map(getExercise)].filter(
+    (exercise) => exercise.id !== exerciseId && isExerciseAllowed(exercise, preferences),
+  );
 }

@@ -54,3 +54,11 @@ export function findPendingSession(
 ): ScheduledSession | undefined {
   return sessions.find((session) => session.date === date && (session.completedDate ?? date) >= date);
 }
+
+/** Returns the first session on or after date that is neither done nor dropped. */
+export function findNextSession<T extends ScheduledSession>(sessions: readonly T[], date: LocalDate): T | undefined {
+  return sessions.find(
+    (session) =>
+      session.date >= date && session.completedDate === null && !session.displacedDates.includes(session.date),
+  );
+}

@@ -1,3 +1,5 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
 import { createDatabase } from '@/db/database';
 
 import type { Services } from '../interfaces';
@@ -19,6 +21,7 @@ export function createDeviceServices(): Services {
     billing: createStoreBilling(clock),
     reminderScheduler: createReminderScheduler(),
     systemSettings: createSystemSettings(),
+    keepAwake: { activate: activateKeepAwakeAsync, deactivate: deactivateKeepAwake },
     DateTimePicker: SystemDateTimePicker,
   };
 }

@@ -6,6 +6,7 @@ import type { LocaleSettings } from '@/types/preferences';
 import type { BillingService } from './billingService';
 import type { Clock } from './clock';
 import type { DateTimePickerProps } from './dateTimePicker';
+import type { KeepAwake } from './keepAwake';
 import type { ReminderScheduler } from './reminderScheduler';
 import type { SystemSettings } from './systemSettings';
 
@@ -20,5 +21,6 @@ export interface Services extends CoreServices {
   billing: BillingService;
   reminderScheduler: ReminderScheduler;
   systemSettings: SystemSettings;
+  keepAwake: KeepAwake;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
