@@ -20,6 +20,7 @@ const ACTIVE_SUBSCRIPTION = { subscriptionExpiresAt: '2099-01-01T00:00:00.000Z' 
 /** Returns services with an empty database, at 08:00 on MONDAY, and the handles that control their fakes. */
 export function createTestServices() {
   const clock = createFakeClock(combineDateAndTime(MONDAY, '08:00'));
+  const audioLoop = { release: jest.fn(), setVolume: jest.fn(), getStatus: () => 'playing' };
   const fakeStore = createStore(() => INITIAL_FAKE_STORE_STATE);
   return {
     clock,
@@ -29,6 +30,8 @@ export function createTestServices() {
     reminderScheduler: createFakeReminderScheduler(),
     systemSettings: { openAppSettings: jest.fn(), openExactAlarmSettings: jest.fn() },
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
+    audio: { startLoop: jest.fn(async () => audioLoop), playTone: jest.fn() },
+    audioLoop,
     DateTimePicker: 'DateTimePicker',
     fakeStore,
     setDateAndTime: (date: string, time = '08:00') => clock.setNow(combineDateAndTime(date, time)),

@@ -66,6 +66,7 @@ export const typography = {
   display: { fontFamily: fonts.extraBold, fontSize: 48, lineHeight: 58, letterSpacing: -1.2 },
   title: { fontFamily: fonts.extraBold, fontSize: 30, lineHeight: 36, letterSpacing: -0.7 },
   cardTitle: { fontFamily: fonts.extraBold, fontSize: 24, lineHeight: 30, letterSpacing: -0.5 },
+  prompt: { fontFamily: fonts.medium, fontSize: 20, lineHeight: 30 },
   heading: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 24 },
   button: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
   row: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 21 },

@@ -1,4 +1,5 @@
-export type NoiseTrackId = 'rain' | 'fan' | 'brownNoise';
+export const NOISE_TRACK_IDS = ['rain', 'fan', 'brownNoise'] as const;
+export type NoiseTrackId = (typeof NOISE_TRACK_IDS)[number];
 
 export const WIND_DOWN_IDS = [
   'slowBreathing',

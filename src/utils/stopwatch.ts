@@ -1,7 +1,5 @@
 import type { Stopwatch } from '@/types/timer';
 
-export const IDLE_STOPWATCH: Stopwatch = { accumulatedMs: 0, resumedAtMs: null };
-
 export function isStopwatchRunning(stopwatch: Stopwatch): boolean {
   return stopwatch.resumedAtMs !== null;
 }

@@ -7,6 +7,8 @@ import { AppText } from '@/components/ui/AppText';
 import { ChartLineIcon, DumbbellIcon, MoonIcon, SettingsIcon, SunIcon } from '@/components/ui/icons';
 import { Touchable } from '@/components/ui/Touchable';
 import { applyOpacity, colors, radii, sizes, spacing } from '@/constants/theme';
+import { NowPlayingBar } from '@/components/rest/NowPlayingBar';
+import { isPlaybackActive, usePlaybackStore } from '@/stores/playbackStore';
 
 export const TABS = [
   { routeName: 'index', label: 'Today', icon: SunIcon },
@@ -18,11 +20,13 @@ export const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const hasPlayback = usePlaybackStore(isPlaybackActive);
   const activeRouteName = state.routes[state.index]?.name;
 
   return (
     <View style={styles.bar} onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}>
       <BlurView tint="dark" intensity={40} style={StyleSheet.absoluteFill} />
+      {hasPlayback && activeRouteName !== 'rest' && <NowPlayingBar />}
       <View style={[styles.overlay, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
         <View role="tablist" style={styles.tabs}>
           {TABS.map(({ routeName, label, icon: Icon }) => {

@@ -7,6 +7,8 @@ import { SheetContent } from '@/components/ui/SheetContent';
 import { EQUIPMENT_LABELS } from '@/constants/labels';
 import type { Exercise } from '@/types/exercise';
 
+import { ExerciseRow } from './ExerciseRow';
+
 interface SwapSheetProps {
   isOpen: boolean;
   alternatives: readonly Exercise[];

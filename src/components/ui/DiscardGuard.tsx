@@ -28,7 +28,7 @@ export function DiscardGuard({ hasChanges, isFinished }: DiscardGuardProps): Rea
     <ConfirmDialog
       icon={PenLineIcon}
       title="Leave without saving?"
-      message="Your changes on this screen aren’t saved yet."
+      message="Your changes aren’t saved yet."
       confirmLabel="Discard changes"
       cancelLabel="Keep editing"
       onConfirm={() => {

@@ -14,7 +14,7 @@ import { Row } from './Row';
 interface ScreenHeaderProps {
   title?: string;
   /** Shows a progress bar in place of the title. */
-  progress?: { stepNumber: number; stepCount: number };
+  progress?: { stepNumber: number; stepCount: number; color?: string };
   dismissal?: 'back' | 'close';
   onDismiss?: () => void;
   trailing?: ReactNode;
@@ -33,7 +33,9 @@ export function ScreenHeader({
     <Row style={styles.header}>
       <IconButton icon={isBack ? ChevronLeftIcon : XIcon} label={isBack ? 'Back' : 'Close'} onPress={onDismiss} />
       <Column isFlexible>
-        {progress && <ProgressBar label="Steps" fraction={progress.stepNumber / progress.stepCount} />}
+        {progress && (
+          <ProgressBar label="Steps" color={progress.color} fraction={progress.stepNumber / progress.stepCount} />
+        )}
         {title !== undefined && (
           <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.3} isCentered>
             {title}

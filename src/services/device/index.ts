@@ -4,6 +4,7 @@ import { createDatabase } from '@/db/database';
 
 import type { Services } from '../interfaces';
 import type { Clock } from '../interfaces/clock';
+import { createAudioService } from './audioService';
 import { getLocaleSettings } from './localeSettings';
 import { createSqliteDriver } from './sqliteDriver';
 import { createStoreBilling } from './storeBilling';
@@ -21,6 +22,7 @@ export function createDeviceServices(): Services {
     billing: createStoreBilling(clock),
     reminderScheduler: createReminderScheduler(),
     systemSettings: createSystemSettings(),
+    audio: createAudioService(),
     keepAwake: { activate: activateKeepAwakeAsync, deactivate: deactivateKeepAwake },
     DateTimePicker: SystemDateTimePicker,
   };

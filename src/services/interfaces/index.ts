@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { Database } from '@/db/database';
 import type { LocaleSettings } from '@/types/preferences';
 
+import type { AudioService } from './audioService';
 import type { BillingService } from './billingService';
 import type { Clock } from './clock';
 import type { DateTimePickerProps } from './dateTimePicker';
@@ -22,5 +23,6 @@ export interface Services extends CoreServices {
   reminderScheduler: ReminderScheduler;
   systemSettings: SystemSettings;
   keepAwake: KeepAwake;
+  audio: AudioService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -1,0 +1,24 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { WindDownSession } from '@/components/rest/WindDownSession';
+import { Screen } from '@/components/ui/Screen';
+import { useServiceQuery } from '@/hooks/useServiceQuery';
+import { loadTodayOverview } from '@/services/today/todayOverview';
+import { WIND_DOWN_IDS } from '@/types/rest';
+
+/** A windDownId that is not in the catalogue, such as `today`, selects the wind-down of the day's plan. */
+export default function WindDownScreen(): ReactElement {
+  const { windDownId } = useLocalSearchParams<{ windDownId: string }>();
+  // A key of its own loads the plan afresh: after a notification tap, Today's cached plan can be a day old.
+  const today = useServiceQuery(['windDownDay'], loadTodayOverview);
+
+  if (!today) return <Screen isDim />;
+  return (
+    <WindDownSession
+      key={windDownId}
+      windDownId={WIND_DOWN_IDS.find((id) => id === windDownId)}
+      dayPlan={today.dayPlan}
+    />
+  );
+}
