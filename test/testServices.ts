@@ -13,14 +13,18 @@ import { REPLAY_LOCALE } from '../dev/replay/replayInMemory';
 import { replayScenario } from '../dev/replay/replayScenario';
 import type { Scenario } from '../dev/replay/scenario';
 import { buildProfileAnswers, MONDAY } from './builders';
+import { createFakeFileStorage } from './fakes/fakeFileStorage';
 import { createFakeReminderScheduler } from './fakes/fakeReminderScheduler';
 
+export const MEAL_SUGGESTION = { suggestion: 'Add a handful of spinach.', reason: 'It makes the plate go further.' };
+const RESIZED_PHOTO_URI = 'file:///cache/resized.jpg';
 const ACTIVE_SUBSCRIPTION = { subscriptionExpiresAt: '2099-01-01T00:00:00.000Z' };
 
 /** Returns services with an empty database, at 08:00 on MONDAY, and the handles that control their fakes. */
 export function createTestServices() {
   const clock = createFakeClock(combineDateAndTime(MONDAY, '08:00'));
   const audioLoop = { release: jest.fn(), setVolume: jest.fn(), getStatus: () => 'playing' };
+  const fileStorage = createFakeFileStorage();
   const fakeStore = createStore(() => INITIAL_FAKE_STORE_STATE);
   return {
     clock,
@@ -32,6 +36,12 @@ export function createTestServices() {
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
     audio: { startLoop: jest.fn(async () => audioLoop), playTone: jest.fn() },
     audioLoop,
+    fileStorage,
+    mealClient: { analyzePhoto: jest.fn(async () => MEAL_SUGGESTION) },
+    async resizePhoto() {
+      fileStorage.temporaryUris.add(RESIZED_PHOTO_URI);
+      return RESIZED_PHOTO_URI;
+    },
     DateTimePicker: 'DateTimePicker',
     fakeStore,
     setDateAndTime: (date: string, time = '08:00') => clock.setNow(combineDateAndTime(date, time)),

@@ -1,3 +1,10 @@
+import { deleteDatabaseAsync } from 'expo-sqlite';
+
+import { createDatabase } from '@/db/database';
+import { DATABASE_NAME, openSqliteConnection } from '@/services/device/sqliteDriver';
+import { createHttpMealClient } from '@/services/meals/httpMealClient';
+import { getMealServerUrl } from '../devSettings';
+import { browserFileStorage, fetchBlob } from './browserFileStorage';
 import type { Services } from '@/services/interfaces';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -7,6 +14,15 @@ import type { Clock } from '@/services/interfaces/clock';
 /** Replaces the services that a browser lacks. */
 export function createBrowserServices(clock: Clock): Partial<Services> {
   return {
+    database: createDatabase({
+      openConnection: () => openSqliteConnection(),
+      deleteDatabase: () => deleteDatabaseAsync(DATABASE_NAME),
+    }),
+    fileStorage: browserFileStorage,
+    mealClient: createHttpMealClient({
+      getBaseUrl: () => getMealServerUrl(location.hostname),
+      createPhotoPart: fetchBlob,
+    }),
     DateTimePicker: BrowserDateTimePicker,
     reminderScheduler: createBrowserReminderScheduler(clock),
     // A browser refuses a wake lock when it is headless or its tab is hidden.

@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
 
 import { devServices } from '../devServices';
-import { useDevSettings } from '../devSettings';
+import { MEAL_SERVER_ADDRESSES, useDevSettings } from '../devSettings';
 import { BILLING_OUTCOMES } from '../fakes/fakeBilling';
 import { SAMPLE_HISTORIES } from '../replay/sampleHistories';
 import { advanceClock, loadSampleHistory, setSubscription } from './devActions';
@@ -65,6 +65,11 @@ export function DevPanel({ relaunchAfter }: DevPanelProps): ReactElement {
             title="Notifications in a browser"
             name="notificationPermission"
             values={['granted', 'denied']}
+          />
+          <SettingSelector
+            title="Meal server (3001: npm run dev:meal-stub)"
+            name="mealServerAddress"
+            values={MEAL_SERVER_ADDRESSES}
           />
         </ScrollView>
       )}

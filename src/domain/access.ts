@@ -17,6 +17,7 @@ export function getAccess(entitlement: Entitlement | null, now: Date): Access {
     weeklyReviews: isPremium,
     stageAdjustments: isPremium,
     trainingVariety: isPremium,
+    unlimitedAnalyses: isPremium,
   };
 }
 
@@ -26,5 +27,5 @@ export function selectVisibleItems<T>(items: T[], access: Access): T[] {
 
 /** Returns null when meal analyses are unlimited. */
 export function countRemainingAnalyses(analysisCount: number, access: Access): number | null {
-  return access.isPremium ? null : Math.max(0, FREE_DAILY_ANALYSIS_COUNT - analysisCount);
+  return access.unlimitedAnalyses ? null : Math.max(0, FREE_DAILY_ANALYSIS_COUNT - analysisCount);
 }

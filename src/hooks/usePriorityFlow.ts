@@ -10,7 +10,7 @@ import { useServiceMutation } from './useServiceMutation';
 export function usePriorityFlow({ date, priorityId, priorityType, priorityDetails }: DayPlan): () => void {
   const { mutate: beginWalk } = useServiceMutation(startWalk, { onSuccess: () => router.navigate('/walk') });
   const flowOpeners: Record<PriorityType, () => void> = {
-    meal: () => router.navigate('/meals/photo'),
+    meal: () => router.navigate({ pathname: '/meals/photo', params: { actionId: priorityId } }),
     workout: () => router.navigate('/workout/today'),
     weigh: () => openSheet('weighIn'),
     winddown: () => router.navigate(`/wind-down/${priorityDetails.windDownId}`),

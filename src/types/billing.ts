@@ -16,5 +16,11 @@ export interface Product {
 
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled';
 
-export const PREMIUM_FEATURES = ['fullChecklist', 'weeklyReviews', 'stageAdjustments', 'trainingVariety'] as const;
+export const PREMIUM_FEATURES = [
+  'fullChecklist',
+  'weeklyReviews',
+  'stageAdjustments',
+  'trainingVariety',
+  'unlimitedAnalyses',
+] as const;
 export type PremiumFeature = (typeof PREMIUM_FEATURES)[number];

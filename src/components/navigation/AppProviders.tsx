@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ServicesContext } from '@/contexts/ServicesContext';
@@ -16,6 +16,8 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
   const [queryClient] = useState(createQueryClient);
 
   useQueryFocus();
+  // A process that was killed during a flow leaves its temporary files.
+  useEffect(() => void services.fileStorage.deleteTemporaryFiles(), [services]);
 
   return (
     <ServicesContext value={services}>

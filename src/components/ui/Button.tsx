@@ -17,6 +17,8 @@ const BUTTON_COLORS = {
 
 interface ButtonProps {
   label: string;
+  /** A second, smaller line of the label. */
+  note?: string;
   onPress: () => void;
   variant?: keyof typeof BUTTON_COLORS;
   icon?: LucideIcon;
@@ -28,6 +30,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  note,
   onPress,
   variant = 'primary',
   icon: Icon,
@@ -39,7 +42,7 @@ export function Button({
 
   return (
     <Touchable
-      aria-label={label}
+      aria-label={note === undefined ? label : `${label}. ${note}`}
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={isBusy ? undefined : () => onPress()}
@@ -54,6 +57,11 @@ export function Button({
           {label}
         </AppText>
       </View>
+      {note !== undefined && (
+        <AppText variant="caption" color={labelColor} isCentered>
+          {note}
+        </AppText>
+      )}
       {isBusy && <ActivityIndicator aria-hidden color={labelColor} style={StyleSheet.absoluteFill} />}
     </Touchable>
   );

@@ -6,11 +6,20 @@ import type { Services } from '../interfaces';
 import type { Clock } from '../interfaces/clock';
 import { createAudioService } from './audioService';
 import { getLocaleSettings } from './localeSettings';
-import { createSqliteDriver } from './sqliteDriver';
+import { createHttpMealClient } from '../meals/httpMealClient';
+import { fileStorage } from './fileStorage';
+import { resizePhoto } from './resizePhoto';
+import { sqliteDriver } from './sqliteDriver';
 import { createStoreBilling } from './storeBilling';
 import { SystemDateTimePicker } from './SystemDateTimePicker';
 import { createReminderScheduler } from './reminderScheduler';
 import { createSystemSettings } from './systemSettings';
+
+function getApiUrl(): string {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl?.startsWith('https://')) throw new Error(`EXPO_PUBLIC_API_URL is "${apiUrl}"; expected an HTTPS URL`);
+  return apiUrl;
+}
 
 /** Wires every service to the phone. Creating a service does no I/O. */
 export function createDeviceServices(): Services {
@@ -18,11 +27,14 @@ export function createDeviceServices(): Services {
   return {
     clock,
     locale: getLocaleSettings(),
-    database: createDatabase(createSqliteDriver()),
+    database: createDatabase(sqliteDriver),
     billing: createStoreBilling(clock),
     reminderScheduler: createReminderScheduler(),
     systemSettings: createSystemSettings(),
     audio: createAudioService(),
+    fileStorage,
+    mealClient: createHttpMealClient({ getBaseUrl: getApiUrl }),
+    resizePhoto,
     keepAwake: { activate: activateKeepAwakeAsync, deactivate: deactivateKeepAwake },
     DateTimePicker: SystemDateTimePicker,
   };

@@ -1,8 +1,11 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-import type { SqlDriver, SqlValue } from '@/db/database';
+import type { SqlConnection, SqlDriver, SqlValue } from '@/db/database';
 
-const DATABASE_NAME = 'evenday.db';
+import { ensurePrivateDirectory } from './privateDirectory';
+
+export const DATABASE_NAME = 'evenday.db';
+const DATABASE_DIRECTORY_NAME = 'database';
 
 async function executeStatement(
   database: SQLiteDatabase,
@@ -18,16 +21,17 @@ async function executeStatement(
   }
 }
 
-/** Without directoryPath, the database is in expo-sqlite's default directory. */
-export function createSqliteDriver(directoryPath?: string): SqlDriver {
+/** Without directoryUri, the database is in expo-sqlite's default directory. */
+export async function openSqliteConnection(directoryUri?: string): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(DATABASE_NAME, {}, directoryUri);
   return {
-    async openConnection() {
-      const database = await openDatabaseAsync(DATABASE_NAME, {}, directoryPath);
-      return {
-        executeStatement: (source, parameters) => executeStatement(database, source, parameters),
-        close: () => database.closeAsync(),
-      };
-    },
-    deleteDatabase: () => deleteDatabaseAsync(DATABASE_NAME, directoryPath),
+    executeStatement: (source, parameters) => executeStatement(database, source, parameters),
+    close: () => database.closeAsync(),
   };
 }
+
+export const sqliteDriver: SqlDriver = {
+  openConnection: async () => openSqliteConnection(ensurePrivateDirectory(DATABASE_DIRECTORY_NAME).uri),
+  // Deleting the directory also removes the -journal, -wal and -shm files.
+  deleteDatabase: async () => ensurePrivateDirectory(DATABASE_DIRECTORY_NAME).delete(),
+};

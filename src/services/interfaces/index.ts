@@ -8,6 +8,8 @@ import type { BillingService } from './billingService';
 import type { Clock } from './clock';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { KeepAwake } from './keepAwake';
+import type { FileStorage } from './fileStorage';
+import type { MealClient } from './mealClient';
 import type { ReminderScheduler } from './reminderScheduler';
 import type { SystemSettings } from './systemSettings';
 
@@ -24,5 +26,9 @@ export interface Services extends CoreServices {
   systemSettings: SystemSettings;
   keepAwake: KeepAwake;
   audio: AudioService;
+  fileStorage: FileStorage;
+  mealClient: MealClient;
+  /** Returns the URI of a temporary JPEG of at most 1024 px a side, without metadata. */
+  resizePhoto: (sourceUri: string) => Promise<string>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

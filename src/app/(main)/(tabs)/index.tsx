@@ -6,6 +6,7 @@ import { BedtimeOfferCard } from '@/components/today/BedtimeOfferCard';
 import { CheckInPrompt } from '@/components/today/CheckInPrompt';
 import { CheckInSummary } from '@/components/today/CheckInSummary';
 import { Checklist } from '@/components/today/Checklist';
+import { MealSection } from '@/components/today/MealSection';
 import { PriorityCard } from '@/components/today/PriorityCard';
 import { StageBadge } from '@/components/today/StageBadge';
 import { StageChangeCard } from '@/components/today/StageChangeCard';
@@ -35,6 +36,7 @@ export default function TodayScreen(): ReactElement {
       {safetyConcern && <SafetyCard concern={safetyConcern} />}
       <Checklist today={today} />
       {plan.stage === 'plateauReview' && <PlateauSummaryCard />}
+      <MealSection />
       {!today.isBedtimeOfferDismissed && <BedtimeOfferCard sleepSchedule={profile} />}
       <WeekSection today={today} />
     </Screen>

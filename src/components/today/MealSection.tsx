@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { CameraIcon } from '@/components/ui/icons';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { colors } from '@/constants/theme';
+
+export function MealSection(): ReactElement {
+  return (
+    <Section title="Meals" action={{ label: 'Journal', onPress: () => router.push('/meals') }}>
+      <ListCard>
+        <ListRow
+          icon={CameraIcon}
+          color={colors.meals}
+          title="Meal photo"
+          caption="Get one practical change"
+          onPress={() => router.push('/meals/photo')}
+        />
+      </ListCard>
+    </Section>
+  );
+}
