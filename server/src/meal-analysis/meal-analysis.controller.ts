@@ -1,8 +1,18 @@
-import { Controller, HttpCode, HttpStatus, Post, UploadedFile, UseGuards, UseInterceptors } from '@nestjs/common';
+import {
+  Controller,
+  HttpCode,
+  HttpStatus,
+  Post,
+  UploadedFile,
+  UseFilters,
+  UseGuards,
+  UseInterceptors,
+} from '@nestjs/common';
 import { FileInterceptor } from '@nestjs/platform-express';
 import { ApiBody, ApiConsumes, ApiExtraModels, ApiOperation, ApiResponse, refs } from '@nestjs/swagger';
 import { ThrottlerGuard } from '@nestjs/throttler';
 import type { ModelInput } from '../recognition/model-input.js';
+import { AbortedUploadFilter } from './aborted-upload.filter.js';
 import { ContentLengthGuard } from './content-length.guard.js';
 import { DecodePhotoPipe } from './decode-photo.pipe.js';
 import { ErrorDto } from './dto/error.dto.js';
@@ -20,6 +30,7 @@ export class MealAnalysisController {
   @HttpCode(HttpStatus.OK)
   @UseGuards(ThrottlerGuard, ContentLengthGuard)
   @UseInterceptors(FileInterceptor('photo', { limits: { fileSize: MAX_BODY_BYTES, fields: 0 } }))
+  @UseFilters(AbortedUploadFilter)
   @ApiOperation({ summary: 'Suggest one practical change for the meal in a photo' })
   @ApiConsumes('multipart/form-data')
   @ApiBody({ type: PhotoUploadDto })
