@@ -49,6 +49,7 @@ module.exports = {
       'expo-splash-screen',
       { image: resolvePath('assets/images/splash-icon.png'), imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
     ],
+    resolvePath('plugins/withoutPushEntitlement.js'),
     ['expo-notifications', { icon: resolvePath('assets/images/notification-icon.png'), color: '#14B8A6' }],
     ['expo-audio', { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false }],
     [

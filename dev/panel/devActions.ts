@@ -1,6 +1,7 @@
 import { addYears } from 'date-fns/addYears';
 
 import { getPlanDate } from '@/domain/planDate';
+import { eraseAllData } from '@/services/data/eraseAllData';
 
 import { devServices } from '../devServices';
 import { useDevSettings } from '../devSettings';
@@ -21,6 +22,6 @@ export function setSubscription(isActive: boolean): void {
 export async function loadSampleHistory(sample: SampleHistory): Promise<void> {
   const planDate = getPlanDate(devServices.clock.getNow(), SAMPLE_SLEEP_SCHEDULE);
   const isPremium = useDevSettings.getState().subscriptionExpiresAt !== null;
-  await devServices.database.erase();
+  await eraseAllData(devServices);
   await replayScenario(buildSampleScenario(sample, planDate, isPremium), devServices);
 }

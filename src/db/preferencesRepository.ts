@@ -1,3 +1,5 @@
+import { getTableColumns } from 'drizzle-orm';
+
 import type { Preferences } from '@/types/preferences';
 
 import type { Transaction } from './database';
@@ -11,7 +13,8 @@ const DEFAULT_PREFERENCES: Preferences = {
 };
 
 export async function getPreferences(tx: Transaction): Promise<Preferences> {
-  return (await selectFirstRow(tx.select().from(preferences))) ?? DEFAULT_PREFERENCES;
+  const { id, ...columns } = getTableColumns(preferences);
+  return (await selectFirstRow(tx.select(columns).from(preferences))) ?? DEFAULT_PREFERENCES;
 }
 
 export async function updatePreferences(tx: Transaction, changes: Partial<Preferences>): Promise<void> {

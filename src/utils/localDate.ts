@@ -8,6 +8,9 @@ import type { DateRange, IsoWeekday, LocalDate } from '@/types/calendar';
 
 export const DAYS_PER_WEEK = 7;
 
+/** Precedes every date that the app stores. */
+export const EARLIEST_DATE: LocalDate = '0000-01-01';
+
 export function toLocalDate(instant: Date): LocalDate {
   return formatISO(instant, { representation: 'date' });
 }

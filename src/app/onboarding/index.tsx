@@ -4,6 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { WelcomeScene } from '@/components/illustrations/WelcomeScene';
+import { RestoreBackupFlow } from '@/components/settings/RestoreBackupFlow';
+import { TextButton } from '@/components/ui/TextButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
@@ -42,6 +44,9 @@ export default function WelcomeScreen(): ReactElement {
       </ScrollView>
       <View style={[styles.column, styles.footer]}>
         <Button label="Set up my plan" onPress={() => router.push('/onboarding/questions')} />
+        <RestoreBackupFlow>
+          {(pickFile) => <TextButton label="Restore from a backup" onPress={pickFile} />}
+        </RestoreBackupFlow>
       </View>
     </View>
   );

@@ -13,30 +13,31 @@ interface ConfirmDialogProps {
   icon: LucideIcon;
   title: string;
   message: string;
-  confirmLabel: string;
+  /** Without it, the dialog only informs. */
+  confirmation?: { label: string; onPress: () => void; isBusy?: boolean };
+  isDestructive?: boolean;
   cancelLabel: string;
-  onConfirm: () => void;
   onCancel: () => void;
 }
 
-/** Asks before a destructive action. It is visible while mounted. */
+/** It is visible while mounted. */
 export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
-  const { icon, title, message, confirmLabel, cancelLabel, onConfirm, onCancel } = props;
+  const { icon, title, message, confirmation, isDestructive = true, cancelLabel, onCancel } = props;
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onCancel}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.content} bounces={false}>
         <View style={styles.dialog}>
           <Column gap="md" isCentered>
-            <IconTile icon={icon} color={colors.danger} />
+            <IconTile icon={icon} color={isDestructive ? colors.danger : colors.primary} />
             <AppText variant="cardTitle" role="heading" isCentered>
               {title}
             </AppText>
             <AppText isCentered>{message}</AppText>
           </Column>
           <Column gap="sm">
-            <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
-            <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
+            {confirmation && <Button variant={isDestructive ? 'danger' : 'primary'} {...confirmation} />}
+            <Button variant="secondary" label={cancelLabel} isDisabled={confirmation?.isBusy} onPress={onCancel} />
           </Column>
         </View>
       </ScrollView>

@@ -23,18 +23,20 @@ export function DiscardGuard({ hasChanges, isFinished }: DiscardGuardProps): Rea
     if (isFinished) navigateBack();
   }, [isFinished]);
 
+  function discardChanges(action: NavigationAction): void {
+    setBlockedAction(null);
+    navigation.dispatch(action);
+  }
+
   if (!blockedAction) return null;
   return (
     <ConfirmDialog
       icon={PenLineIcon}
       title="Leave without saving?"
       message="Your changes aren’t saved yet."
-      confirmLabel="Discard changes"
+      confirmation={{ label: 'Discard changes', onPress: () => discardChanges(blockedAction) }}
       cancelLabel="Keep editing"
-      onConfirm={() => {
-        setBlockedAction(null);
-        navigation.dispatch(blockedAction);
-      }}
+
       onCancel={() => setBlockedAction(null)}
     />
   );

@@ -8,7 +8,7 @@ import { countTriggers } from './triggers';
 const MAX_TRIGGER_COUNT = 60;
 const MAX_LABEL_LENGTH = 120;
 
-export function getTriggerLimitError(reminders: readonly Reminder[]): string | undefined {
+export function getTriggerLimitError(reminders: readonly Omit<Reminder, 'notificationIds'>[]): string | undefined {
   const triggerCount = computeSum(reminders.filter((reminder) => reminder.enabled).map(countTriggers));
   if (triggerCount <= MAX_TRIGGER_COUNT) return undefined;
   return 'That’s more reminders than your phone can hold. Switch one off, or set one to every day.';

@@ -7,7 +7,7 @@ export const MIN_WEEKLY_LOSS_RATE = 0.0025;
 export const DEFAULT_WEEKLY_LOSS_RATE = 0.005;
 export const MAX_WEEKLY_LOSS_RATE = 0.0075;
 const WEEKLY_LOSS_RATE_STEP = 0.001;
-const MAX_WEEKLY_TARGET_KG = 1;
+export const MAX_WEEKLY_TARGET_KG = 1;
 
 type WeeklyTarget = Pick<Plan, 'weeklyTargetKg' | 'calorieGuidance' | 'targetWeekStart'>;
 

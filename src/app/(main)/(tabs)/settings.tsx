@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 
 import { ProfileSectionList } from '@/components/settings/ProfileSectionList';
 import { RemindersRow } from '@/components/settings/RemindersRow';
+import { AboutSection } from '@/components/settings/AboutSection';
+import { DataSection } from '@/components/settings/DataSection';
+import { SubscriptionSection } from '@/components/settings/SubscriptionSection';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { TabHeader } from '@/components/ui/TabHeader';
@@ -22,6 +25,9 @@ export default function SettingsScreen(): ReactElement {
       <Section title="Your body">
         <ProfileSectionList group="body" profile={profile} />
       </Section>
+      <SubscriptionSection />
+      <DataSection />
+      <AboutSection />
     </Screen>
   );
 }

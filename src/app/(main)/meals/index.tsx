@@ -52,9 +52,9 @@ export default function MealHistoryScreen(): ReactElement {
           icon={TrashIcon}
           title="Delete this meal?"
           message="Its photo and suggestion are removed from this phone."
-          confirmLabel="Delete"
+          confirmation={{ label: 'Delete', onPress: () => deleteMeal(mealToDelete) }}
           cancelLabel="Keep it"
-          onConfirm={() => deleteMeal(mealToDelete)}
+
           onCancel={() => setMealToDelete(null)}
         />
       )}

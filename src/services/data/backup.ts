@@ -1,0 +1,43 @@
+import { listMealsWithPhotos } from '@/db/mealAnalysisRepository';
+import { readUserData, replaceUserData } from '@/db/userDataRepository';
+import { getBackupSizeError, parseBackup, serializeBackup, type Backup } from '@/domain/backup/backupFile';
+import { assertValid } from '@/domain/validation';
+import { EARLIEST_DATE, toLocalDate } from '@/utils/localDate';
+
+import type { Services } from '../interfaces';
+import { reconcileReminders } from '../reminders/reconcileReminders';
+import { refreshTrend } from '../weight/refreshTrend';
+
+export async function shareBackup({ database, clock, fileStorage }: Services): Promise<void> {
+  const now = clock.getNow();
+  const json = serializeBackup({ savedAt: now.toISOString(), data: await database.runTransaction(readUserData) });
+  await fileStorage.shareJsonFile(`evenday-backup-${toLocalDate(now)}.json`, json);
+}
+
+/** Lets the user pick a file and validates it. Changes nothing, and returns null when the user cancels. */
+export async function pickBackup({ fileStorage }: Services): Promise<Backup | null> {
+  const file = await fileStorage.pickFile();
+  if (!file) return null;
+  try {
+    assertValid(getBackupSizeError(file.sizeBytes));
+    return parseBackup(await file.readText());
+  } finally {
+    await fileStorage.deleteTemporaryFiles();
+  }
+}
+
+export async function restoreBackup(services: Services, { data }: Backup): Promise<void> {
+  const previousMeals = await services.database.runTransaction(async (tx) => {
+    const meals = await listMealsWithPhotos(tx);
+    await replaceUserData(tx, data);
+    await refreshTrend(tx, EARLIEST_DATE);
+    return meals;
+  });
+
+  const restoredMealIds = new Set(data.mealAnalyses.map((meal) => meal.id));
+  for (const { id, photoUri } of previousMeals) {
+    if (photoUri !== null && !restoredMealIds.has(id)) await services.fileStorage.deletePhoto(photoUri);
+  }
+  if (data.reminders.some((reminder) => reminder.enabled)) await services.reminderScheduler.requestPermission();
+  await reconcileReminders(services);
+}
