@@ -20,6 +20,18 @@ describe('fitLogisticRegression', () => {
     expect(predictProbability(fitLogisticRegression(SAMPLES), [105, 7])).toBeCloseTo(0.5, 1);
   });
 
+  it('converges to the same model for any sample order', () => {
+    const overlappingSamples = SAMPLES.map(({ isPositive }, index) => ({
+      features: Float32Array.of(Math.sin(index) + Number(isPositive)),
+      isPositive,
+    }));
+    const sortedSamples = overlappingSamples.toSorted((left, right) => left.features[0] - right.features[0]);
+
+    const expectedProbability = predictProbability(fitLogisticRegression(overlappingSamples), [0.5]);
+
+    expect(predictProbability(fitLogisticRegression(sortedSamples), [0.5])).toBeCloseTo(expectedProbability, 2);
+  });
+
   it('throws when a class has no samples', () => {
     expect(() => fitLogisticRegression(SAMPLES.filter((sample) => sample.isPositive))).toThrow('expected both classes');
   });

@@ -1,18 +1,20 @@
 import { type LogisticModel, predictProbability } from '../../src/recognition/logistic-model.js';
+import { shuffleIndices } from './shuffle.js';
 import { fitStandardisation, standardiseRow, unstandardiseModel } from './standardisation.js';
 
 const INVERSE_REGULARISATION_STRENGTH = 0.003;
 /** The bias is regularised this many times more weakly than a weight. */
 const BIAS_SCALE = 100;
 const MAX_SIGMOID_SLOPE = 0.25;
-const EPOCH_COUNT = 20;
+const STEP_TOLERANCE = 0.001;
+const MAX_EPOCH_COUNT = 1000;
 
 export interface Sample {
   features: Float32Array;
   isPositive: boolean;
 }
 
-/** Fits an L2-regularised logistic regression with balanced class weights. Expects shuffled samples. */
+/** Fits an L2-regularised logistic regression with balanced class weights. */
 export function fitLogisticRegression(samples: Sample[]): LogisticModel {
   const positiveCount = samples.filter((sample) => sample.isPositive).length;
   if (positiveCount === 0 || positiveCount === samples.length) {
@@ -36,19 +38,26 @@ function runDualCoordinateAscent(samples: Sample[], positiveFraction: number): L
   const dualVariables = new Float64Array(samples.length);
   const squaredNorms = samples.map(({ features }) => features.reduce((sum, value) => sum + value * value, BIAS_SCALE));
 
-  for (let epoch = 0; epoch < EPOCH_COUNT; epoch++) {
-    for (const [sampleIndex, { features, isPositive }] of samples.entries()) {
+  for (let epoch = 1; epoch <= MAX_EPOCH_COUNT; epoch++) {
+    let maxStep = 0;
+    // A fixed order converges far more slowly than a new permutation in each epoch.
+    for (const sampleIndex of shuffleIndices(samples.length, epoch)) {
+      const { features, isPositive } = samples[sampleIndex];
       const classFraction = isPositive ? positiveFraction : 1 - positiveFraction;
       const cost = INVERSE_REGULARISATION_STRENGTH / (2 * classFraction);
       const residual = Number(isPositive) - predictProbability(model, features);
       const step = (residual - dualVariables[sampleIndex]) / (1 + MAX_SIGMOID_SLOPE * cost * squaredNorms[sampleIndex]);
 
+      maxStep = Math.max(maxStep, Math.abs(step));
       dualVariables[sampleIndex] += step;
       model.bias += cost * step * BIAS_SCALE;
       for (let index = 0; index < features.length; index++) {
         model.weights[index] += cost * step * features[index];
       }
     }
+    if (maxStep < STEP_TOLERANCE) {
+      return model;
+    }
   }
-  return model;
+  throw new Error(`Logistic regression did not converge in ${MAX_EPOCH_COUNT} epochs`);
 }
