@@ -13,13 +13,14 @@ const FEATURE_MAP_NODES = [
 const ANCHOR_AXIS = 1;
 const SPATIAL_AXES = [1, 2];
 
-const BACKGROUND_CLASS_ID = 0;
 /** COCO's banana, apple, sandwich, orange, broccoli, carrot, hot dog, pizza, donut and cake. */
 const FOOD_CLASS_IDS = [52, 53, 54, 55, 56, 57, 58, 59, 60, 61];
+/** The background, tableware and dining table classes, which are evidence neither for nor against food. */
+const NEUTRAL_CLASS_IDS = [0, 44, 45, 46, 47, 48, 49, 50, 51, 67];
 
 export type PhotoFeatures = {
   isBlank: boolean;
-  /** The detector's highest logit for a food class, then its highest for any other object class. */
+  /** The detector's highest logit for a food class, then its highest for a class that is neither food nor neutral. */
   detectorLogits: Float32Array;
   /** Square roots of the average-pooled FEATURE_MAP_NODES. */
   embedding: Float32Array;
@@ -44,6 +45,6 @@ export function computeFeatures(baseModel: BaseModel, input: ModelInput): PhotoF
 
 function summariseClassLogits(classLogits: Float32Array): Float32Array {
   const foodLogits = classLogits.filter((_, id) => FOOD_CLASS_IDS.includes(id));
-  const otherLogits = classLogits.filter((_, id) => id !== BACKGROUND_CLASS_ID && !FOOD_CLASS_IDS.includes(id));
+  const otherLogits = classLogits.filter((_, id) => !FOOD_CLASS_IDS.includes(id) && !NEUTRAL_CLASS_IDS.includes(id));
   return Float32Array.of(Math.max(...foodLogits), Math.max(...otherLogits));
 }
