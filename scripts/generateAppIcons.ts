@@ -1,6 +1,7 @@
 /** Renders the app icons to assets/images. Usage: `npx tsx scripts/generateAppIcons.ts`. */
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
+
 import sharp from 'sharp';
 
 interface IconDefinition {

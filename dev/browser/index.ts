@@ -2,14 +2,14 @@ import { deleteDatabaseAsync } from 'expo-sqlite';
 
 import { createDatabase } from '@/db/database';
 import { DATABASE_NAME, openSqliteConnection } from '@/services/device/sqliteDriver';
-import { createHttpMealClient } from '@/services/meals/httpMealClient';
-import { getMealServerUrl } from '../devSettings';
-import { browserFileStorage, fetchBlob } from './browserFileStorage';
 import type { Services } from '@/services/interfaces';
-
-import { BrowserDateTimePicker } from './BrowserDateTimePicker';
-import { createBrowserReminderScheduler } from './browserReminderScheduler';
 import type { Clock } from '@/services/interfaces/clock';
+import { createHttpMealClient } from '@/services/meals/httpMealClient';
+
+import { getMealServerUrl } from '../devSettings';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserFileStorage, fetchBlob } from './browserFileStorage';
+import { createBrowserReminderScheduler } from './browserReminderScheduler';
 
 /** Replaces the services that a browser lacks. */
 export function createBrowserServices(clock: Clock): Partial<Services> {

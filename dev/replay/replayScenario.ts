@@ -14,8 +14,8 @@ import type { Stage } from '@/types/plan';
 import { toLocalDate } from '@/utils/localDate';
 import { combineDateAndTime } from '@/utils/localTime';
 
-import { createFakeClock } from '../fakes/fakeClock';
 import type { Scenario, ScenarioDay } from './scenario';
+import { createFakeClock } from '../fakes/fakeClock';
 
 export interface ReplayedDay {
   date: LocalDate;

@@ -1,22 +1,13 @@
 import { test } from '@playwright/test';
 
-import {
-  getButton,
-  launchAsNewUser,
-  launchWithSampleHistory,
-  openTab,
-  PREMIUM,
-  pressButton,
-  selectOption,
-  swipeLeft,
-} from '../support/app';
+import { getButton, launchAsNewUser, openTab, PREMIUM, pressButton, selectOption, swipeLeft } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { createSampleBackupFile, launchWithBackup } from '../support/sampleBackup';
 
-for (const sampleLabel of ['Adaptation', 'Active loss', 'Plateau review', 'Maintenance', 'Rapid loss']) {
-  test(`sample history: ${sampleLabel}`, async ({ page }) => {
-    const prefix = `stage-${sampleLabel.toLowerCase().replace(' ', '-')}`;
-    await launchWithSampleHistory(page, sampleLabel, PREMIUM);
-    await getButton(page, 'Check in').waitFor();
+for (const sampleName of ['adaptation', 'activeLoss', 'plateauReview', 'maintenance', 'rapidLoss']) {
+  test(`sample history: ${sampleName}`, async ({ page }) => {
+    const prefix = `stage-${sampleName}`;
+    await launchWithBackup(page, await createSampleBackupFile(sampleName));
     await captureScreen(page, `${prefix}-1-today`);
     await openTab(page, 'Progress');
     await captureScreen(page, `${prefix}-2-progress`);
@@ -29,7 +20,7 @@ for (const sampleLabel of ['Adaptation', 'Active loss', 'Plateau review', 'Maint
 }
 
 test('chart, entries and pace', async ({ page }) => {
-  await launchWithSampleHistory(page, 'Active loss', PREMIUM);
+  await launchWithBackup(page, await createSampleBackupFile('activeLoss'));
   await openTab(page, 'Progress');
   await selectOption(page, '3 months');
   await page.getByRole('img', { name: 'Weight chart' }).hover();
@@ -62,4 +53,11 @@ test('first entries on the free tier', async ({ page }) => {
   await captureScreen(page, 'progress-8-edit');
   await pressButton(page, 'Delete this entry');
   await captureScreen(page, 'progress-9-empty');
+});
+
+test('ten years of entries', async ({ page }) => {
+  await launchWithBackup(page, await createSampleBackupFile('tenYears'));
+  await openTab(page, 'Progress');
+  await selectOption(page, 'All');
+  await captureScreen(page, 'progress-0-ten-years');
 });

@@ -76,14 +76,6 @@ export async function launchAsNewUser(page: Page, settings = {}, answers = {}) {
   await completeOnboarding(page, answers);
 }
 
-export async function launchWithSampleHistory(page: Page, sampleLabel: string, settings = {}) {
-  await launchApp(page, { now: TUESDAY_MORNING, ...settings, isPanelHidden: false });
-  await pressButton(page, 'Dev panel');
-  await pressButton(page, sampleLabel);
-  await expect(getHeading(page, 'Today')).toBeVisible({ timeout: 90_000 });
-  await launchApp(page);
-}
-
 export async function saveCheckIn(page: Page, { options = [] as string[], sleepHours = 7.5, period = false }) {
   await pressButton(page, /^(Check in|Edit check-in)$/);
   for (const option of options) await selectOption(page, option);

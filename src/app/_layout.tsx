@@ -1,3 +1,4 @@
+import { useQueryErrorResetBoundary } from '@tanstack/react-query';
 import { DarkTheme, Stack, ThemeProvider, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -8,7 +9,6 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import { colors } from '@/constants/theme';
 import { useAppFonts } from '@/hooks/useAppFonts';
 import { useProfileQuery } from '@/hooks/useProfile';
-import { useQueryErrorResetBoundary } from '@tanstack/react-query';
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
-import { createMemorySqlDriver } from '../../dev/fakes/memorySqlDriver';
 import { createDatabase } from './database';
+import { createMemorySqlDriver } from '../../dev/fakes/memorySqlDriver';
 
 const FIRST_MIGRATION = ['create table notes (body text)', "insert into notes values ('first')"];
 

@@ -16,10 +16,6 @@ export function listLatestReviews(tx: Transaction, rowCount: number, rowOffset: 
   return tx.select().from(weeklyReviews).orderBy(desc(weeklyReviews.weekStart)).limit(rowCount).offset(rowOffset);
 }
 
-export function findLatestReview(tx: Transaction): Promise<WeeklyReview | null> {
-  return selectFirstRow(listLatestReviews(tx, 1));
-}
-
 export async function insertWeeklyReview(tx: Transaction, review: WeeklyReview): Promise<void> {
   await tx.insert(weeklyReviews).values(review);
 }

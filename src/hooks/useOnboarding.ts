@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { BackHandler } from 'react-native';
@@ -7,7 +8,6 @@ import { getDefaultTrainingWeekdays } from '@/domain/training/weekSchedule';
 import { completeOnboarding } from '@/services/profile/completeOnboarding';
 import type { LocaleSettings } from '@/types/preferences';
 import type { ProfileAnswers } from '@/types/profile';
-import { router } from 'expo-router';
 
 import { useServiceMutation } from './useServiceMutation';
 

@@ -1,4 +1,3 @@
-import { navigateToTab } from '@/utils/navigation';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -9,6 +8,7 @@ import type { LocalDate } from '@/types/calendar';
 import type { WeightUnit } from '@/types/profile';
 import type { DatedWeight } from '@/types/weight';
 import { triggerHaptic } from '@/utils/haptics';
+import { navigateToTab } from '@/utils/navigation';
 import { parseDecimal } from '@/utils/numbers';
 import { convertFromKg, convertToKg, formatWeightValue } from '@/utils/units';
 

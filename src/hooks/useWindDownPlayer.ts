@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { findWindDownPosition, getStepStartMs } from '@/domain/rest/windDownTimeline';
-import type { Stopwatch } from '@/types/timer';
 import type { WindDown } from '@/types/rest';
+import type { Stopwatch } from '@/types/timer';
 import { getElapsedMs, isStopwatchRunning, seekStopwatch, toggleStopwatch } from '@/utils/stopwatch';
 
 import { useNow } from './useNow';

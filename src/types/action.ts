@@ -18,8 +18,7 @@ export type Situation =
   | BodyPattern;
 
 /** When in the day an action happens. The checklist avoids two actions of one type and occasion. */
-export type ActionOccasion =
-  'waking' | 'breakfast' | 'lunch' | 'dinner' | 'anyMeal' | 'snack' | 'beforeBed' | 'anyTime';
+type ActionOccasion = 'waking' | 'breakfast' | 'lunch' | 'dinner' | 'anyMeal' | 'snack' | 'beforeBed' | 'anyTime';
 
 export const ACTION_ICONS = [
   'egg',

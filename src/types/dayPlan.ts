@@ -67,7 +67,7 @@ export interface StoredDayPlan extends GeneratedDayPlan {
   inputsHash: string;
 }
 
-export interface DayPlanItem extends PlannedItem {
+interface DayPlanItem extends PlannedItem {
   done: boolean;
 }
 

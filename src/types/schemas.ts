@@ -10,7 +10,7 @@ export function createNumberSchema({ min, max }: Limit): z.ZodMiniNumber {
   return z.number().check(z.gte(min), z.lte(max));
 }
 
-export function createIntegerSchema({ min, max }: Limit): z.ZodMiniNumberFormat {
+function createIntegerSchema({ min, max }: Limit): z.ZodMiniNumberFormat {
   return z.int().check(z.gte(min), z.lte(max));
 }
 

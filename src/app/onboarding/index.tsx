@@ -5,12 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { WelcomeScene } from '@/components/illustrations/WelcomeScene';
 import { RestoreBackupFlow } from '@/components/settings/RestoreBackupFlow';
-import { TextButton } from '@/components/ui/TextButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { FeatureList } from '@/components/ui/FeatureList';
 import { LockIcon, SunIcon, SunriseIcon } from '@/components/ui/icons';
+import { TextButton } from '@/components/ui/TextButton';
 import { colors, sizes, spacing } from '@/constants/theme';
 
 const FEATURES = [

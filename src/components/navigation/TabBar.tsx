@@ -3,11 +3,11 @@ import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-
 import { use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NowPlayingBar } from '@/components/rest/NowPlayingBar';
 import { AppText } from '@/components/ui/AppText';
 import { ChartLineIcon, DumbbellIcon, MoonIcon, SettingsIcon, SunIcon } from '@/components/ui/icons';
 import { Touchable } from '@/components/ui/Touchable';
 import { applyOpacity, colors, radii, sizes, spacing } from '@/constants/theme';
-import { NowPlayingBar } from '@/components/rest/NowPlayingBar';
 import { isPlaybackActive, usePlaybackStore } from '@/stores/playbackStore';
 
 export const TABS = [

@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { colors, typography } from '@/constants/theme';
 
-export type TextVariant = keyof typeof typography;
+type TextVariant = keyof typeof typography;
 
 const DEFAULT_MAX_FONT_SCALE = 2;
 

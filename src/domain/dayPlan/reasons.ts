@@ -1,10 +1,10 @@
+import { BODY_PATTERN_LABELS } from '@/constants/labels';
 import type { DailyAction, Situation } from '@/types/action';
 import type { LocalDate } from '@/types/calendar';
-import { getCyclicElement } from '@/utils/collections';
-import { hashText } from '@/utils/hash';
 import { BODY_PATTERNS } from '@/types/profile';
+import { getCyclicElement } from '@/utils/collections';
 import { formatWeekday } from '@/utils/dateFormat';
-import { BODY_PATTERN_LABELS } from '@/constants/labels';
+import { hashText } from '@/utils/hash';
 
 import { hasLowEnergy, hasShortSleep } from '../checkIn';
 import { findSuitedSituation, PERSISTENT_SITUATIONS, TEMPORARY_SITUATIONS } from './actionSelection';

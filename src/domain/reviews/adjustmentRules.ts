@@ -6,10 +6,10 @@ import { getCyclicElement } from '@/utils/collections';
 import { formatCount } from '@/utils/text';
 import { createWeightPlaceholder } from '@/utils/units';
 
-import type { FourWeekTrend } from '../trend/trendDirection';
 import { hasHighAverageHunger, hasLowAdherence, hasLowAverageEnergy, hasShortAverageSleep } from './activitySummary';
 import type { PlateauChange } from './plateauChange';
 import { getStageFocusId } from './weeklyFocus';
+import type { FourWeekTrend } from '../trend/trendDirection';
 
 const SLOW_LOSS_TARGET_SHARE = 0.5;
 const BEHAVIOUR_FOCUS_IDS: readonly WeeklyFocusId[] = ['vegetables', 'walking', 'portions', 'snacksAndDrinks'];

@@ -6,10 +6,10 @@ import type { TrendPoint } from '@/types/weight';
 import { DAYS_PER_WEEK, getWeekRange, getWeekStart, isDateInRange, shiftDate } from '@/utils/localDate';
 
 import type { Access } from '../access';
+import { selectAdjustment, type AdjustmentInputs } from './adjustmentRules';
 import { getEffectiveRate, lowerWeeklyLossRate, MIN_WEEKLY_LOSS_RATE } from '../stages/weeklyTarget';
 import { computeFourWeekTrend } from '../trend/trendDirection';
 import { getTrendOnDate } from '../trend/weightTrend';
-import { selectAdjustment, type AdjustmentInputs } from './adjustmentRules';
 
 export const MIN_REVIEW_ENTRY_COUNT = 3;
 

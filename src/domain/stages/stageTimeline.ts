@@ -10,7 +10,7 @@ export interface StageTimelineEntry {
   completedRange: DateRange | null;
 }
 
-export function getStageDayNumber(plan: Plan): number {
+function getStageDayNumber(plan: Plan): number {
   return Math.max(0, countDaysBetween(plan.stageStartedAt, plan.currentDate)) + 1;
 }
 

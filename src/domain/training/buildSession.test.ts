@@ -1,5 +1,5 @@
-import { buildProfile, FREE_ACCESS, getDate, MONDAY, PREMIUM_ACCESS } from '@test/builders';
 import { EXERCISES } from '@/constants/exercises';
+import { buildProfile, FREE_ACCESS, getDate, MONDAY, PREMIUM_ACCESS } from '@test/builders';
 
 import { buildSession, USUAL_SESSION_MODIFIERS } from './buildSession';
 import { getExercise, listAlternatives } from './exerciseFilter';

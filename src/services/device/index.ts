@@ -3,17 +3,17 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { createDatabase } from '@/db/database';
 
 import type { Services } from '../interfaces';
-import type { Clock } from '../interfaces/clock';
 import { createAudioService } from './audioService';
-import { getLocaleSettings } from './localeSettings';
-import { createHttpMealClient } from '../meals/httpMealClient';
 import { fileStorage } from './fileStorage';
+import { getLocaleSettings } from './localeSettings';
+import { createReminderScheduler } from './reminderScheduler';
 import { resizePhoto } from './resizePhoto';
 import { sqliteDriver } from './sqliteDriver';
 import { createStoreBilling } from './storeBilling';
 import { SystemDateTimePicker } from './SystemDateTimePicker';
-import { createReminderScheduler } from './reminderScheduler';
 import { createSystemSettings } from './systemSettings';
+import type { Clock } from '../interfaces/clock';
+import { createHttpMealClient } from '../meals/httpMealClient';
 
 function getApiUrl(): string {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-
-import { createMealStubServer } from '../../../dev/mealStub/stubServer';
-import { createHttpMealClient } from './httpMealClient';
 import { createServer } from 'node:http';
+
+import { createHttpMealClient } from './httpMealClient';
+import { createMealStubServer } from '../../../dev/mealStub/stubServer';
 
 let server;
 

@@ -4,7 +4,6 @@ import { upsertWeightEntry } from '@/db/weightEntryRepository';
 import { getPlanDate } from '@/domain/planDate';
 import { createInitialPlan } from '@/domain/stages/weeklyTarget';
 import { assertValid, getProfileError } from '@/domain/validation';
-
 import type { Profile, ProfileAnswers } from '@/types/profile';
 import { toLocalDate } from '@/utils/localDate';
 

@@ -5,8 +5,8 @@ import { assertValid, getProfileError } from '@/domain/validation';
 import type { ProfileAnswers } from '@/types/profile';
 
 import type { Services } from '../interfaces';
-import { reconcileReminders } from '../reminders/reconcileReminders';
 import { advancePlan, runWithPlan } from '../plan/advancePlan';
+import { reconcileReminders } from '../reminders/reconcileReminders';
 
 interface ProfileUpdate {
   answers: ProfileAnswers;

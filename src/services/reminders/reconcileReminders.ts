@@ -6,8 +6,8 @@ import type { Reminder } from '@/types/reminder';
 import { createSerialQueue } from '@/utils/serialQueue';
 
 import type { Services } from '../interfaces';
-import type { ReminderScheduler } from '../interfaces/reminderScheduler';
 import { loadReminderOverview } from './reminderOverview';
+import type { ReminderScheduler } from '../interfaces/reminderScheduler';
 
 const enqueueReconciliation = createSerialQueue();
 

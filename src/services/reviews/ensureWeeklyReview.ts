@@ -13,8 +13,8 @@ import type { LocalDate } from '@/types/calendar';
 import type { StageChange } from '@/types/plan';
 import { getNextMonday, getWeekRange, getWeekStart } from '@/utils/localDate';
 
-import type { PlanContext } from '../plan/planContext';
 import { loadActivitySummary, loadPlateauSummary } from './summaries';
+import type { PlanContext } from '../plan/planContext';
 
 export async function countMissingReviewEntries(tx: Transaction): Promise<number> {
   return MIN_REVIEW_ENTRY_COUNT - (await listLatestWeightEntries(tx, MIN_REVIEW_ENTRY_COUNT)).length;

@@ -1,12 +1,12 @@
 import { listCompletions, upsertCompletion } from '@/db/completionRepository';
 import type { Transaction } from '@/db/database';
 import { findDayPlan, upsertDayPlan } from '@/db/dayPlanRepository';
+import type { DayPlanInputs } from '@/domain/dayPlan/dayContext';
 import { generateDayPlan, hashDayPlanInputs } from '@/domain/dayPlan/generateDayPlan';
 import type { Completion, StoredDayPlan } from '@/types/dayPlan';
 
-import type { PlanContext } from '../plan/planContext';
 import { getHistoryRange, loadDayPlanInputs } from './dayPlanInputs';
-import type { DayPlanInputs } from '@/domain/dayPlan/dayContext';
+import type { PlanContext } from '../plan/planContext';
 
 export interface EnsuredDayPlan {
   inputs: DayPlanInputs;

@@ -9,8 +9,8 @@ import type { Plan, StageChange } from '@/types/plan';
 import type { Profile } from '@/types/profile';
 
 import type { CoreServices } from '../interfaces';
-import { runWithPlan } from '../plan/advancePlan';
 import { ensureDayPlan } from './ensureDayPlan';
+import { runWithPlan } from '../plan/advancePlan';
 
 export interface TodayOverview {
   profile: Profile;

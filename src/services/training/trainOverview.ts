@@ -11,9 +11,9 @@ import type { ActiveWorkout, Session, SessionModifiers, WorkoutLog } from '@/typ
 
 import type { CoreServices } from '../interfaces';
 import { PAGE_ROW_COUNT } from '../pagination';
+import { loadTrainingContext } from './trainingContext';
 import { runWithPlan } from '../plan/advancePlan';
 import type { PlanContext } from '../plan/planContext';
-import { loadTrainingContext } from './trainingContext';
 
 export interface WeekSession extends ScheduledSession {
   session: Session;

@@ -8,8 +8,8 @@ import { getTrainingPreferences, type TrainingPreferences } from '@/domain/train
 import type { ActiveWorkout, WorkoutLog } from '@/types/workout';
 
 import type { CoreServices } from '../interfaces';
-import { completePlannedAction } from '../today/completions';
 import { RECENT_LOG_COUNT } from './trainingContext';
+import { completePlannedAction } from '../today/completions';
 
 export interface WorkoutPlayerInputs {
   storedWorkout: ActiveWorkout;

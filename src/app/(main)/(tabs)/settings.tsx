@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { ProfileSectionList } from '@/components/settings/ProfileSectionList';
-import { RemindersRow } from '@/components/settings/RemindersRow';
 import { AboutSection } from '@/components/settings/AboutSection';
 import { DataSection } from '@/components/settings/DataSection';
+import { ProfileSectionList } from '@/components/settings/ProfileSectionList';
+import { RemindersRow } from '@/components/settings/RemindersRow';
 import { SubscriptionSection } from '@/components/settings/SubscriptionSection';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
