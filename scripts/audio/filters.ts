@@ -50,7 +50,7 @@ export function createHighPass(cutoffHz: number): Biquad {
 function applyCircularFilter(signal: Signal, { numerator: [b0, b1, b2], denominator: [a0, a1, a2] }: Biquad): Signal {
   let firstDelay = 0;
   let secondDelay = 0;
-  const filterSample = (input: number) => {
+  const filterSample = (input: number): number => {
     const output = (b0 * input + firstDelay) / a0;
     firstDelay = b1 * input - a1 * output + secondDelay;
     secondDelay = b2 * input - a2 * output;

@@ -2,7 +2,7 @@ import type { ActiveWalk } from '@/types/timer';
 import type { ActiveWorkout } from '@/types/workout';
 
 import type { Transaction } from './database';
-import { selectFirstRow } from './queryHelpers';
+import { defineSelect, selectFirstRow } from './queryHelpers';
 import { activeSessions, SINGLETON_ROW_ID } from './schema';
 
 interface ActiveSessions {
@@ -10,8 +10,10 @@ interface ActiveSessions {
   workout: ActiveWorkout | null;
 }
 
+const selectActiveSessions = defineSelect((tx) => tx.select().from(activeSessions));
+
 export async function getActiveSessions(tx: Transaction): Promise<ActiveSessions> {
-  return (await selectFirstRow(tx.select().from(activeSessions))) ?? { walk: null, workout: null };
+  return (await selectFirstRow(selectActiveSessions(tx))) ?? { walk: null, workout: null };
 }
 
 export async function updateActiveSessions(tx: Transaction, changes: Partial<ActiveSessions>): Promise<void> {

@@ -4,19 +4,24 @@ import type { DateRange, LocalDate } from '@/types/calendar';
 import type { CheckIn } from '@/types/checkIn';
 
 import type { Transaction } from './database';
-import { matchDateRange } from './queryHelpers';
+import { defineSelect, matchDateRange } from './queryHelpers';
 import { checkIns } from './schema';
 
+const selectInRange = defineSelect((tx) => tx.select().from(checkIns).where(matchDateRange(checkIns.date)));
+
 export function listCheckIns(tx: Transaction, range: DateRange): Promise<CheckIn[]> {
-  return tx.select().from(checkIns).where(matchDateRange(checkIns.date, range));
+  return selectInRange(tx, range);
 }
 
-export async function listPeriodFlagDates(tx: Transaction, range: DateRange): Promise<LocalDate[]> {
-  const rows = await tx
+const selectPeriodFlags = defineSelect((tx) =>
+  tx
     .select({ date: checkIns.date })
     .from(checkIns)
-    .where(and(matchDateRange(checkIns.date, range), eq(checkIns.period, true)));
-  return rows.map((row) => row.date);
+    .where(and(matchDateRange(checkIns.date), eq(checkIns.period, true))),
+);
+
+export async function listPeriodFlagDates(tx: Transaction, range: DateRange): Promise<LocalDate[]> {
+  return (await selectPeriodFlags(tx, range)).map((row) => row.date);
 }
 
 export async function upsertCheckIn(tx: Transaction, checkIn: CheckIn): Promise<void> {

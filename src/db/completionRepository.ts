@@ -4,11 +4,13 @@ import type { DateRange, LocalDate } from '@/types/calendar';
 import type { Completion } from '@/types/dayPlan';
 
 import type { Transaction } from './database';
-import { matchDateRange } from './queryHelpers';
+import { defineSelect, matchDateRange } from './queryHelpers';
 import { completions } from './schema';
 
+const selectInRange = defineSelect((tx) => tx.select().from(completions).where(matchDateRange(completions.date)));
+
 export function listCompletions(tx: Transaction, range: DateRange): Promise<Completion[]> {
-  return tx.select().from(completions).where(matchDateRange(completions.date, range));
+  return selectInRange(tx, range);
 }
 
 export async function upsertCompletion(tx: Transaction, completion: Completion): Promise<void> {

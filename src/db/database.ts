@@ -67,8 +67,9 @@ export function createDatabase(driver: SqlDriver, migrations: typeof MIGRATIONS 
   return {
     runTransaction: (work) =>
       enqueueTask(async () => {
-        database ??= await openDatabase(driver, migrations);
-        return database.orm.transaction(work);
+        const { orm } = (database ??= await openDatabase(driver, migrations));
+        // Statements on orm join the connection's one open transaction, and prepared selects are cached per orm.
+        return orm.transaction(() => work(orm));
       }),
     erase: () =>
       enqueueTask(async () => {

@@ -1,11 +1,13 @@
 import type { Entitlement } from '@/types/billing';
 
 import type { Transaction } from './database';
-import { selectFirstRow } from './queryHelpers';
+import { defineSelect, selectFirstRow } from './queryHelpers';
 import { entitlements, SINGLETON_ROW_ID } from './schema';
 
+const selectEntitlements = defineSelect((tx) => tx.select().from(entitlements));
+
 export function findEntitlement(tx: Transaction): Promise<Entitlement | null> {
-  return selectFirstRow(tx.select().from(entitlements));
+  return selectFirstRow(selectEntitlements(tx));
 }
 
 export async function upsertEntitlement(tx: Transaction, entitlement: Entitlement): Promise<void> {

@@ -1,11 +1,13 @@
 import type { Plan } from '@/types/plan';
 
 import type { Transaction } from './database';
-import { selectFirstRow } from './queryHelpers';
+import { defineSelect, selectFirstRow } from './queryHelpers';
 import { plans } from './schema';
 
+const selectPlans = defineSelect((tx) => tx.select().from(plans));
+
 export async function getPlan(tx: Transaction): Promise<Plan> {
-  const plan = await selectFirstRow(tx.select().from(plans));
+  const plan = await selectFirstRow(selectPlans(tx));
   if (!plan) throw new Error('The plans table is empty; onboarding has not been completed');
   return plan;
 }

@@ -3,7 +3,7 @@ import { getTableColumns } from 'drizzle-orm';
 import type { Preferences } from '@/types/preferences';
 
 import type { Transaction } from './database';
-import { selectFirstRow } from './queryHelpers';
+import { defineSelect, selectFirstRow } from './queryHelpers';
 import { preferences, SINGLETON_ROW_ID } from './schema';
 
 const DEFAULT_PREFERENCES: Preferences = {
@@ -12,9 +12,13 @@ const DEFAULT_PREFERENCES: Preferences = {
   isToneEnabled: false,
 };
 
-export async function getPreferences(tx: Transaction): Promise<Preferences> {
+const selectPreferences = defineSelect((tx) => {
   const { id, ...columns } = getTableColumns(preferences);
-  return (await selectFirstRow(tx.select(columns).from(preferences))) ?? DEFAULT_PREFERENCES;
+  return tx.select(columns).from(preferences);
+});
+
+export async function getPreferences(tx: Transaction): Promise<Preferences> {
+  return (await selectFirstRow(selectPreferences(tx))) ?? DEFAULT_PREFERENCES;
 }
 
 export async function updatePreferences(tx: Transaction, changes: Partial<Preferences>): Promise<void> {

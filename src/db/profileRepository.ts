@@ -1,11 +1,13 @@
 import type { Profile } from '@/types/profile';
 
 import type { Transaction } from './database';
-import { selectFirstRow } from './queryHelpers';
+import { defineSelect, selectFirstRow } from './queryHelpers';
 import { profiles } from './schema';
 
+const selectProfiles = defineSelect((tx) => tx.select().from(profiles));
+
 export function findProfile(tx: Transaction): Promise<Profile | null> {
-  return selectFirstRow(tx.select().from(profiles));
+  return selectFirstRow(selectProfiles(tx));
 }
 
 export async function getProfile(tx: Transaction): Promise<Profile> {

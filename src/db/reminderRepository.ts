@@ -3,10 +3,13 @@ import { eq } from 'drizzle-orm';
 import type { Reminder } from '@/types/reminder';
 
 import type { Transaction } from './database';
+import { defineSelect } from './queryHelpers';
 import { reminders } from './schema';
 
+const selectReminders = defineSelect((tx) => tx.select().from(reminders).orderBy(reminders.time, reminders.id));
+
 export function listReminders(tx: Transaction): Promise<Reminder[]> {
-  return tx.select().from(reminders).orderBy(reminders.time, reminders.id);
+  return selectReminders(tx);
 }
 
 export async function upsertReminder(tx: Transaction, reminder: Reminder): Promise<void> {

@@ -3,7 +3,7 @@ import { desc, eq } from 'drizzle-orm';
 import type { StageChange, StageTransition } from '@/types/plan';
 
 import type { Transaction } from './database';
-import { selectFirstRow } from './queryHelpers';
+import { defineSelect, selectFirstRow } from './queryHelpers';
 import { stageChanges } from './schema';
 
 export async function insertStageChange(tx: Transaction, transition: StageTransition): Promise<void> {
@@ -15,8 +15,10 @@ export function listStageChanges(tx: Transaction): Promise<StageChange[]> {
   return tx.select().from(stageChanges).orderBy(stageChanges.id);
 }
 
+const selectLatest = defineSelect((tx) => tx.select().from(stageChanges).orderBy(desc(stageChanges.id)).limit(1));
+
 export function findLatestStageChange(tx: Transaction): Promise<StageChange | null> {
-  return selectFirstRow(tx.select().from(stageChanges).orderBy(desc(stageChanges.id)).limit(1));
+  return selectFirstRow(selectLatest(tx));
 }
 
 export async function markStageChangeAcknowledged(tx: Transaction, stageChangeId: number): Promise<void> {

@@ -1,14 +1,21 @@
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 
 import type { LocalDate } from '@/types/calendar';
 import type { WeeklyReview } from '@/types/review';
 
 import type { Transaction } from './database';
-import { selectFirstRow } from './queryHelpers';
+import { defineSelect, selectFirstRow } from './queryHelpers';
 import { weeklyReviews } from './schema';
 
+const selectByWeek = defineSelect((tx) =>
+  tx
+    .select()
+    .from(weeklyReviews)
+    .where(eq(weeklyReviews.weekStart, sql.placeholder('weekStart'))),
+);
+
 export function findWeeklyReview(tx: Transaction, weekStart: LocalDate): Promise<WeeklyReview | null> {
-  return selectFirstRow(tx.select().from(weeklyReviews).where(eq(weeklyReviews.weekStart, weekStart)));
+  return selectFirstRow(selectByWeek(tx, { weekStart }));
 }
 
 /** Returns at most rowCount reviews, newest first. */

@@ -1,10 +1,10 @@
-import { desc, eq, getTableColumns, gte } from 'drizzle-orm';
+import { desc, eq, getTableColumns, gte, sql } from 'drizzle-orm';
 
 import type { DateRange, LocalDate } from '@/types/calendar';
 import type { WeightEntry, WeightEntryWithTrend } from '@/types/weight';
 
 import type { Transaction } from './database';
-import { matchDateRange, selectFirstRow } from './queryHelpers';
+import { defineSelect, matchDateRange, selectFirstRow } from './queryHelpers';
 import { trendPoints, weightEntries } from './schema';
 
 const ENTRY_ORDER = [weightEntries.date, weightEntries.createdAt, weightEntries.id];
@@ -13,23 +13,41 @@ export function findWeightEntry(tx: Transaction, entryId: number): Promise<Weigh
   return selectFirstRow(tx.select().from(weightEntries).where(eq(weightEntries.id, entryId)));
 }
 
-/** Returns the entries on or after startDate, oldest first. */
-export function listWeightEntriesFrom(tx: Transaction, startDate: LocalDate): Promise<WeightEntry[]> {
-  return tx
+const selectFromDate = defineSelect((tx) =>
+  tx
     .select()
     .from(weightEntries)
-    .where(gte(weightEntries.date, startDate))
-    .orderBy(...ENTRY_ORDER);
+    .where(gte(weightEntries.date, sql.placeholder('startDate')))
+    .orderBy(...ENTRY_ORDER),
+);
+
+/** Returns the entries on or after startDate, oldest first. */
+export function listWeightEntriesFrom(tx: Transaction, startDate: LocalDate): Promise<WeightEntry[]> {
+  return selectFromDate(tx, { startDate });
 }
+
+const selectInRange = defineSelect((tx) =>
+  tx
+    .select()
+    .from(weightEntries)
+    .where(matchDateRange(weightEntries.date))
+    .orderBy(...ENTRY_ORDER),
+);
 
 /** Returns the entries in range, oldest first. */
 export function listWeightEntries(tx: Transaction, range: DateRange): Promise<WeightEntry[]> {
-  return tx
-    .select()
-    .from(weightEntries)
-    .where(matchDateRange(weightEntries.date, range))
-    .orderBy(...ENTRY_ORDER);
+  return selectInRange(tx, range);
 }
+
+const selectLatest = defineSelect((tx) =>
+  tx
+    .select({ ...getTableColumns(weightEntries), trendKg: trendPoints.trendKg })
+    .from(weightEntries)
+    .innerJoin(trendPoints, eq(trendPoints.date, weightEntries.date))
+    .orderBy(...ENTRY_ORDER.map(desc))
+    .limit(sql.placeholder('rowCount'))
+    .offset(sql.placeholder('rowOffset')),
+);
 
 /** Returns at most rowCount entries, newest first. */
 export function listLatestWeightEntries(
@@ -37,13 +55,7 @@ export function listLatestWeightEntries(
   rowCount: number,
   rowOffset: number = 0,
 ): Promise<WeightEntryWithTrend[]> {
-  return tx
-    .select({ ...getTableColumns(weightEntries), trendKg: trendPoints.trendKg })
-    .from(weightEntries)
-    .innerJoin(trendPoints, eq(trendPoints.date, weightEntries.date))
-    .orderBy(...ENTRY_ORDER.map(desc))
-    .limit(rowCount)
-    .offset(rowOffset);
+  return selectLatest(tx, { rowCount, rowOffset });
 }
 
 /** Inserts entry when it has no id or an unused one. */

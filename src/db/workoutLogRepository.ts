@@ -1,19 +1,27 @@
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 
 import type { WorkoutLog } from '@/types/workout';
 
 import type { Transaction } from './database';
-import { selectFirstRow } from './queryHelpers';
+import { defineSelect, selectFirstRow } from './queryHelpers';
 import { workoutLogs } from './schema';
 
 export function findWorkoutLog(tx: Transaction, logId: number): Promise<WorkoutLog | null> {
   return selectFirstRow(tx.select().from(workoutLogs).where(eq(workoutLogs.id, logId)));
 }
 
+const selectLatest = defineSelect((tx) =>
+  tx
+    .select()
+    .from(workoutLogs)
+    .orderBy(desc(workoutLogs.date), desc(workoutLogs.id))
+    .limit(sql.placeholder('rowCount'))
+    .offset(sql.placeholder('rowOffset')),
+);
+
 /** Returns at most rowCount logs, newest first. */
 export function listLatestWorkoutLogs(tx: Transaction, rowCount: number, rowOffset: number = 0): Promise<WorkoutLog[]> {
-  const { date, id } = workoutLogs;
-  return tx.select().from(workoutLogs).orderBy(desc(date), desc(id)).limit(rowCount).offset(rowOffset);
+  return selectLatest(tx, { rowCount, rowOffset });
 }
 
 export function insertWorkoutLog(tx: Transaction, log: Omit<WorkoutLog, 'id'>): Promise<WorkoutLog | null> {

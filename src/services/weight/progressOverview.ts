@@ -19,7 +19,7 @@ import type { Plan } from '@/types/plan';
 import type { Profile } from '@/types/profile';
 import type { WeeklyReview } from '@/types/review';
 import type { TrendPoint, WeightEntryWithTrend } from '@/types/weight';
-import { isDateInRange, toLocalDate } from '@/utils/localDate';
+import { EARLIEST_DATE, isDateInRange, toLocalDate } from '@/utils/localDate';
 
 import type { CoreServices } from '../interfaces';
 import { PAGE_ROW_COUNT } from '../pagination';
@@ -66,7 +66,7 @@ export function loadWeightChart(
 ): Promise<WeightChartData> {
   return database.runTransaction(async (tx) => {
     const today = toLocalDate(clock.getNow());
-    const range = getChartRange(rangeName, (await findFirstTrendPoint(tx))?.date ?? today, today);
+    const range = getChartRange(rangeName, (await findFirstTrendPoint(tx, EARLIEST_DATE))?.date ?? today, today);
     const bucketDays = getBucketDays(range);
     const [profile, previousPoint, points, flaggedDates] = await Promise.all([
       getProfile(tx),
