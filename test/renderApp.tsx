@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { AppProviders } from '@/components/navigation/AppProviders';
 import { resetStores } from '@/stores/resetStores';
@@ -56,4 +56,8 @@ export async function enterText(label: string, text: string) {
 export async function pickInstant(instant: Date) {
   fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'change', instant);
   await flushUpdates();
+}
+
+export function selectTab(name: string) {
+  return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 }

@@ -34,7 +34,7 @@ export function createTestServices() {
     reminderScheduler: createFakeReminderScheduler(),
     systemSettings: { openAppSettings: jest.fn(), openExactAlarmSettings: jest.fn() },
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
-    audio: { startLoop: jest.fn(async () => audioLoop), playTone: jest.fn() },
+    audio: { startLoop: jest.fn(async () => audioLoop), playTone: jest.fn().mockResolvedValue() },
     audioLoop,
     fileStorage,
     mealClient: { analyzePhoto: jest.fn(async () => MEAL_SUGGESTION) },

@@ -122,7 +122,8 @@ export const trendPoints = sqliteTable('trendPoints', {
 
 export const weeklyReviews = sqliteTable('weeklyReviews', {
   weekStart: text().primaryKey(),
-  effectiveWeekStart: text().notNull(),
+  effectiveWeekStart: text(),
+  wasLocked: integer({ mode: 'boolean' }).notNull(),
   trendDeltaKg: real(),
   openedDayCount: integer().notNull(),
   completedPriorityCount: integer().notNull(),

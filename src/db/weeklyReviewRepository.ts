@@ -23,6 +23,6 @@ export function listLatestReviews(tx: Transaction, rowCount: number, rowOffset: 
   return tx.select().from(weeklyReviews).orderBy(desc(weeklyReviews.weekStart)).limit(rowCount).offset(rowOffset);
 }
 
-export async function insertWeeklyReview(tx: Transaction, review: WeeklyReview): Promise<void> {
-  await tx.insert(weeklyReviews).values(review);
+export async function upsertWeeklyReview(tx: Transaction, review: WeeklyReview): Promise<void> {
+  await tx.insert(weeklyReviews).values(review).onConflictDoUpdate({ target: weeklyReviews.weekStart, set: review });
 }

@@ -1,5 +1,7 @@
 import type { Entitlement, PremiumFeature } from '@/types/billing';
 
+import { DEFAULT_WEEKLY_LOSS_RATE } from './stages/weeklyTarget';
+
 const FREE_CHECKLIST_ITEM_COUNT = 1;
 export const FREE_DAILY_ANALYSIS_COUNT = 3;
 
@@ -23,6 +25,11 @@ export function getAccess(entitlement: Entitlement | null, now: Date): Access {
 
 export function selectVisibleItems<T>(items: T[], access: Access): T[] {
   return access.fullChecklist ? items : items.slice(0, FREE_CHECKLIST_ITEM_COUNT);
+}
+
+/** A rate above the default stays adjustable after expiry, so that slowing down never needs a purchase. */
+export function canChangeRate(weeklyLossRate: number, access: Access): boolean {
+  return access.stageAdjustments || weeklyLossRate > DEFAULT_WEEKLY_LOSS_RATE;
 }
 
 /** Returns null when meal analyses are unlimited. */

@@ -19,14 +19,18 @@ export interface CycleStatus {
   isWaterRetentionLikely: boolean;
 }
 
-/** Groups flaggedDates and lastPeriodStart into periods, oldest first. */
-export function listPeriods(settings: CycleSettings, flaggedDates: readonly LocalDate[]): DateRange[] {
+/** Groups flaggedDates and lastPeriodStart into periods, oldest first. gapDays without a flag separate two periods. */
+export function listPeriods(
+  settings: CycleSettings,
+  flaggedDates: readonly LocalDate[],
+  gapDays: number = NEW_CYCLE_GAP_DAYS,
+): DateRange[] {
   if (!settings.cycleEnabled) return [];
   const dates = settings.lastPeriodStart === null ? [...flaggedDates] : [...flaggedDates, settings.lastPeriodStart];
   const periods: DateRange[] = [];
   for (const date of dates.sort()) {
     const latestPeriod = periods.at(-1);
-    if (latestPeriod && countDaysBetween(latestPeriod.endDate, date) - 1 < NEW_CYCLE_GAP_DAYS) {
+    if (latestPeriod && countDaysBetween(latestPeriod.endDate, date) - 1 < gapDays) {
       latestPeriod.endDate = date;
     } else {
       periods.push({ startDate: date, endDate: date });

@@ -13,7 +13,7 @@ interface MealAnalysisRequest {
   cancelRequest: () => void;
 }
 
-export function useMealAnalysis(photoUri: string): MealAnalysisRequest {
+export function useMealAnalysis(photoUri: string, actionId: string | undefined): MealAnalysisRequest {
   const abortController = useRef<AbortController>(null);
   const { data, isPending, isError, mutate, reset } = useServiceMutation(analyzeMeal, { isErrorInline: true });
 
@@ -26,7 +26,7 @@ export function useMealAnalysis(photoUri: string): MealAnalysisRequest {
     sendPhoto() {
       abortController.current?.abort();
       abortController.current = new AbortController();
-      mutate({ photoUri, signal: abortController.current.signal });
+      mutate({ photoUri, actionId, signal: abortController.current.signal });
     },
     cancelRequest() {
       abortController.current?.abort();

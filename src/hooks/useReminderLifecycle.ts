@@ -14,9 +14,10 @@ function openDestination(destination: ReminderDestination): void {
   if (destination === 'checkIn' || destination === 'weighIn') openSheet(destination);
   else closeSheet();
 
-  if (destination === 'mealPhoto') router.navigate('/meals/photo');
-  else if (destination === 'windDown') router.navigate('/wind-down/today');
-  else navigateToTab(destination === 'train' ? '/train' : '/');
+  // Returning to the tabs first closes a flow that was left open, such as the previous night's wind-down.
+  navigateToTab(destination === 'train' ? '/train' : '/');
+  if (destination === 'mealPhoto') router.push('/meals/photo');
+  if (destination === 'windDown') router.push('/wind-down/today');
 }
 
 /** Reconciles reminders on every foreground, and opens the destination of a tapped notification. */

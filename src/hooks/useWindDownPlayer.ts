@@ -26,7 +26,8 @@ export function useWindDownPlayer(windDown: WindDown, isToneEnabled: boolean, on
 
   useEffect(() => {
     if (stepIndex === undefined) handleFinish();
-    else if (isToneEnabled) void audio.playTone();
+    // A tone that cannot play, as during a call, does not interrupt the steps.
+    else if (isToneEnabled) audio.playTone().catch(() => undefined);
   }, [stepIndex, isToneEnabled, audio]);
 
   return {

@@ -37,6 +37,16 @@ export function stopPlayback(status: 'stopped' | 'failed' = 'stopped'): void {
   loop?.release();
 }
 
+/** iOS throws when it cannot activate the audio session, as during a call. */
+function resumeLoop(loop: AudioLoop): void {
+  try {
+    loop.play();
+    setState({ status: 'playing' });
+  } catch {
+    stopPlayback('failed');
+  }
+}
+
 /** Status events drive the fade and the stop, because Android suspends JS timers while the phone is locked. */
 function applyLoopStatus(clock: Clock, status: LoopStatus): void {
   const { deadlineMs, loop } = getState();
@@ -45,7 +55,10 @@ function applyLoopStatus(clock: Clock, status: LoopStatus): void {
   if (hasDeadlinePassed(deadlineMs, nowMs)) return stopPlayback();
 
   loop?.setVolume(getFadeVolume(deadlineMs, nowMs));
-  if (loop && status !== getState().status) setState({ status });
+  if (!loop || status === getState().status) return;
+  // Android's lock-screen button resumes without audio focus, which only play() requests.
+  if (status === 'playing') resumeLoop(loop);
+  else setState({ status });
 }
 
 /** Reads the player's status, for when no event arrives: on foreground, and while paused. */
@@ -82,8 +95,7 @@ export function togglePlayback(services: Services): void {
     loop.pause();
     setState({ status: 'paused' });
   } else {
-    loop.play();
-    setState({ status: 'playing' });
+    resumeLoop(loop);
   }
 }
 

@@ -6,8 +6,8 @@ import type { SourceTopic } from './sourceNote';
 export const PRIORITY_TYPES = ['meal', 'workout', 'weigh', 'winddown', 'walk'] as const;
 export type PriorityType = (typeof PRIORITY_TYPES)[number];
 
-/** `fixed` means that no smaller version is available, or that the plan already uses it. */
-export const PRIORITY_SIZES = ['full', 'reducedByUser', 'fixed'] as const;
+/** `single` is the size of a priority that has no reduced variant. */
+export const PRIORITY_SIZES = ['full', 'reducedByUser', 'reducedByPlan', 'single'] as const;
 export type PrioritySize = (typeof PRIORITY_SIZES)[number];
 
 export interface PriorityDetails {

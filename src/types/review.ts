@@ -8,7 +8,7 @@ export const ADJUSTMENT_KINDS = [
   'plateauEnded',
   'sleepFocus',
   'fillingMeals',
-  'lighterWeek',
+  'reducedWeek',
   'behaviourChange',
   'keepGoing',
 ] as const;
@@ -23,8 +23,10 @@ export interface ActivitySummary extends CheckInAverages {
 
 export interface WeeklyReview extends ActivitySummary {
   weekStart: LocalDate;
-  /** The Monday of the week that the adjustment applies to: the week in which the review was generated. */
-  effectiveWeekStart: LocalDate;
+  /** The Monday of the week that the adjustment applies to. Null when the review came too late to apply. */
+  effectiveWeekStart: LocalDate | null;
+  /** True when it was generated on the free tier, where it cannot change the rate. */
+  wasLocked: boolean;
   /** Null when the week has no weight entry. */
   trendDeltaKg: number | null;
   headline: string;

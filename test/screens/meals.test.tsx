@@ -99,11 +99,11 @@ it('aborts the request on Cancel', async () => {
   expect(mealClient.analyzePhoto.mock.lastCall[1].aborted).toBe(true);
 });
 
-it('completes a meal priority when its result is saved', async () => {
+it('completes a meal priority once a suggestion has arrived', async () => {
   await renderApp(await createOnboardedServices({ trainingWeekdays: [3] }));
   await replacePriorityUntil('Photograph my meal');
 
-  for (const label of ['Photograph my meal', 'Choose from my photos', /^Send for analysis/, 'Save to my journal'])
+  for (const label of ['Photograph my meal', 'Choose from my photos', /^Send for analysis/, 'Discard'])
     await pressButton(label);
 
   expect(screen.getByRole('checkbox', { name: 'Priority done' })).toBeChecked();

@@ -4,7 +4,7 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { createAudioService } from '@/services/device/audioService';
 import { saveCheckIn } from '@/services/today/saveCheckIn';
 import { buildCheckIn, getDate, MONDAY } from '@test/builders';
-import { flushUpdates, pressButton, pressControl, renderApp, setAppState } from '@test/renderApp';
+import { flushUpdates, pressButton, pressControl, renderApp, selectTab, setAppState } from '@test/renderApp';
 import { createOnboardedServices } from '@test/testServices';
 import { replacePriorityUntil } from '@test/userFlows';
 
@@ -114,7 +114,7 @@ it('keeps the running timer when the track changes', async () => {
 
 it('stops from the now-playing bar on another tab', async () => {
   const { player } = await startRain();
-  await pressControl('tab', 'Today');
+  await selectTab('Today');
 
   await pressButton('Stop sound');
 
@@ -167,4 +167,15 @@ it('opens a wind-down from a bedtime notification that launches the app', async 
   await renderApp(services);
 
   expect(await screen.findByRole('heading', { name: 'Slow breathing' })).toBeVisible();
+});
+
+it('starts a new wind-down from a bedtime notification when the previous night’s is still open', async () => {
+  const services = await createOnboardedServices();
+  await renderApp(services, '/wind-down/today');
+  services.setDateAndTime(getDate(1), '22:00');
+  await screen.findByText('Rest well');
+
+  act(() => services.reminderScheduler.tapNotification('windDown'));
+
+  expect(await screen.findByRole('button', { name: 'Next step' })).toBeVisible();
 });

@@ -7,7 +7,7 @@ import { saveReminder } from '@/services/reminders/editReminders';
 import { loadReminderOverview } from '@/services/reminders/reminderOverview';
 import { loadWeightEntryPage } from '@/services/weight/progressOverview';
 import { buildProfile } from '@test/builders';
-import { enterText, pressButton, pressControl, renderApp } from '@test/renderApp';
+import { enterText, pressButton, pressControl, renderApp, selectTab } from '@test/renderApp';
 import { createOnboardedServices, createTestServices, MEAL_SUGGESTION } from '@test/testServices';
 import { completeOnboardingScreens } from '@test/userFlows';
 
@@ -17,7 +17,7 @@ async function eraseExistingData() {
   await saveMeal(services, { ...MEAL_SUGGESTION, id: 'meal' });
   await renderApp(services, '/rest');
   await pressButton('Play Rain');
-  await pressControl('tab', 'Settings');
+  await selectTab('Settings');
   for (const label of [/^Save a backup/, 'Erase all data', 'Erase everything']) await pressButton(label);
   return services;
 }
@@ -50,12 +50,12 @@ it('onboards again straight after an erase, with the subscription intact', async
 
 it('shows a change of training days on Today at once', async () => {
   await renderApp(await createOnboardedServices({ trainingWeekdays: [3] }));
-  await pressControl('tab', 'Settings');
+  await selectTab('Settings');
   await pressButton(/^Training days/);
 
   await pressControl('checkbox', 'Monday');
   await pressButton('Save');
-  await pressControl('tab', 'Today');
+  await selectTab('Today');
 
   expect(screen.getByRole('heading', { name: 'Full-body strength' })).toBeVisible();
 });

@@ -4,7 +4,7 @@ import { EXERCISES } from '@/constants/exercises';
 import { updateProfile } from '@/services/profile/updateProfile';
 import { saveCheckIn } from '@/services/today/saveCheckIn';
 import { loadWorkoutLogPage } from '@/services/training/trainOverview';
-import { buildCheckIn, buildProfileAnswers, MONDAY } from '@test/builders';
+import { buildCheckIn, buildProfileAnswers, getDate, MONDAY } from '@test/builders';
 import { flushUpdates, pressButton, pressControl, relaunchApp, renderApp, setAppState } from '@test/renderApp';
 import { createOnboardedServices } from '@test/testServices';
 
@@ -124,6 +124,17 @@ it('drops equipment that was removed during an interrupted session', async () =>
   await relaunchApp(services, '/workout/player');
 
   expect(listVisibleExercises()).toMatchObject([{ equipment: [] }]);
+});
+
+it('logs a session that was abandoned days ago, and offers the current one', async () => {
+  const services = await beginSession();
+  await completeSets(1);
+
+  services.setDateAndTime(getDate(9));
+  await relaunchApp(services, '/train');
+
+  expect(screen.getByRole('button', { name: 'Start session' })).toBeVisible();
+  expect(await loadWorkoutLogPage(services, 0)).toMatchObject([{ date: MONDAY, completed: false }]);
 });
 
 it('keeps the screen awake in the player', async () => {

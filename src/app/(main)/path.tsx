@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Sheet } from '@/components/ui/Sheet';
+import { canChangeRate } from '@/domain/access';
 import { usePremiumAction } from '@/hooks/usePremiumAction';
 import { useStageOverview } from '@/hooks/useStageOverview';
 import { formatWeight } from '@/utils/units';
@@ -18,11 +19,13 @@ import { formatWeight } from '@/utils/units';
 export default function StageTimelineScreen(): ReactElement {
   const overview = useStageOverview();
   const [isRateSheetOpen, setIsRateSheetOpen] = useState(false);
-  const openRateSheet = usePremiumAction('stageAdjustments', () => setIsRateSheetOpen(true));
+  const openRateSheet = (): void => setIsRateSheetOpen(true);
+  const unlockRateSheet = usePremiumAction('stageAdjustments', openRateSheet);
   const header = <ScreenHeader title="Your path" />;
 
   if (!overview) return <Screen header={header} />;
   const { plan, profile, access } = overview;
+  const isRateEditable = canChangeRate(plan.weeklyLossRate, access);
   return (
     <>
       <Screen header={header}>
@@ -38,10 +41,10 @@ export default function StageTimelineScreen(): ReactElement {
           />
           {plan.stage !== 'maintenance' && (
             <ListRow
-              icon={access.stageAdjustments ? GaugeIcon : LockIcon}
+              icon={isRateEditable ? GaugeIcon : LockIcon}
               title="Pace"
               caption={describeWeeklyLossRate(plan.weeklyLossRate)}
-              onPress={openRateSheet}
+              onPress={isRateEditable ? openRateSheet : unlockRateSheet}
             />
           )}
         </ListCard>

@@ -19,12 +19,14 @@ interface CameraIntroductionProps {
   photo: MealPhoto;
   /** True when the camera was refused or did not start. */
   isCameraUnavailable: boolean;
+  canAskAgain: boolean;
   onRequestCamera: () => void;
 }
 
 export function CameraIntroduction({
   photo,
   isCameraUnavailable,
+  canAskAgain,
   onRequestCamera,
 }: CameraIntroductionProps): ReactElement {
   const { systemSettings } = useServices();
@@ -36,7 +38,7 @@ export function CameraIntroduction({
         isBusy={photo.isPreparing}
         onPress={photo.pickLibraryPhoto}
       />
-      <TextButton label="Open settings" onPress={systemSettings.openAppSettings} />
+      <TextButton label="Allow the camera" onPress={canAskAgain ? onRequestCamera : systemSettings.openAppSettings} />
     </>
   ) : (
     <>

@@ -34,7 +34,12 @@ export function MealCamera({ photo }: MealCameraProps): ReactElement {
   if (!permission.granted || cameraStatus === 'failed') {
     const isCameraUnavailable = permission.status === 'denied' || cameraStatus === 'failed';
     return (
-      <CameraIntroduction photo={photo} isCameraUnavailable={isCameraUnavailable} onRequestCamera={requestPermission} />
+      <CameraIntroduction
+        photo={photo}
+        isCameraUnavailable={isCameraUnavailable}
+        canAskAgain={!permission.granted && permission.canAskAgain}
+        onRequestCamera={requestPermission}
+      />
     );
   }
 

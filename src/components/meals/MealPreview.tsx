@@ -26,10 +26,10 @@ interface MealPreviewProps {
 }
 
 export function MealPreview({ photoUri, actionId, remainingCount, onRetake }: MealPreviewProps): ReactElement {
-  const { reply, isPending, hasFailed, sendPhoto, cancelRequest } = useMealAnalysis(photoUri);
+  const { reply, isPending, hasFailed, sendPhoto, cancelRequest } = useMealAnalysis(photoUri, actionId);
   const isOffline = useIsOffline();
 
-  if (reply && 'suggestion' in reply) return <MealResult {...reply} photoUri={photoUri} actionId={actionId} />;
+  if (reply && 'suggestion' in reply) return <MealResult {...reply} photoUri={photoUri} />;
 
   if (reply) {
     return (

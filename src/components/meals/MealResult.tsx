@@ -18,7 +18,6 @@ import { PhotoFrame } from './PhotoFrame';
 
 interface MealResultProps extends MealSuggestion {
   photoUri: string;
-  actionId: string | undefined;
 }
 
 function handleSaved(): void {
@@ -26,7 +25,7 @@ function handleSaved(): void {
   navigateBack();
 }
 
-export function MealResult({ suggestion, reason, photoUri, actionId }: MealResultProps): ReactElement {
+export function MealResult({ suggestion, reason, photoUri }: MealResultProps): ReactElement {
   const [id] = useState(randomUUID);
   const { mutate: save, isPending } = useServiceMutation(saveMeal, { onSuccess: handleSaved });
 
@@ -39,7 +38,7 @@ export function MealResult({ suggestion, reason, photoUri, actionId }: MealResul
           <Button
             label="Save to my journal"
             isBusy={isPending}
-            onPress={() => save({ id, suggestion, reason, temporaryPhotoUri: photoUri, actionId })}
+            onPress={() => save({ id, suggestion, reason, temporaryPhotoUri: photoUri })}
           />
           <TextButton label="Discard" onPress={navigateBack} />
         </>

@@ -52,5 +52,5 @@ export function MealRow({ meal, onDelete }: MealRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { padding: spacing.lg },
-  photo: { aspectRatio: 16 / 9, marginBottom: spacing.xs, borderRadius: radii.control, backgroundColor: colors.sheet },
+  photo: { aspectRatio: 16 / 9, borderRadius: radii.control, backgroundColor: colors.sheet },
 });

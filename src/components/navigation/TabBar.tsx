@@ -1,7 +1,7 @@
 import { BlurView } from 'expo-blur';
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { use, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { NowPlayingBar } from '@/components/rest/NowPlayingBar';
 import { AppText } from '@/components/ui/AppText';
@@ -17,6 +17,9 @@ export const TABS = [
   { routeName: 'rest', label: 'Rest', icon: MoonIcon },
   { routeName: 'settings', label: 'Settings', icon: SettingsIcon },
 ];
+
+// VoiceOver has no trait for the tab role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
@@ -35,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             return (
               <Touchable
                 key={routeName}
-                role="tab"
+                role={TAB_ROLE}
                 aria-label={label}
                 aria-selected={isActive}
                 onPress={() => navigation.navigate(routeName)}

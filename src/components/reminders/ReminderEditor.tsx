@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
@@ -44,7 +45,7 @@ export function ReminderEditor({ reminder, sleepSchedule }: ReminderEditorProps)
   const [initialDraft] = useState(() => reminder ?? createReminderDraft(randomUUID(), 'daily', sleepSchedule));
   const { draft, hasChanges, updateDraft, changeKind } = useReminderDraft(initialDraft, sleepSchedule);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const saveMutation = useServiceMutation(saveReminder);
+  const saveMutation = useServiceMutation(saveReminder, { onMutate: Keyboard.dismiss });
   const removeMutation = useRemoveReminder();
   const destination = DESTINATION_APPEARANCES[draft.destination];
   const deleteButton = reminder && (

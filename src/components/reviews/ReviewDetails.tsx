@@ -70,12 +70,17 @@ export function ReviewDetails({ review, units }: ReviewDetailsProps): ReactEleme
       )}
       <HeroCard
         scene={weeklyFocus.type}
-        label={review.effectiveWeekStart === getWeekStart(today) ? 'This week’s change' : 'What came next'}
+        label={review.effectiveWeekStart === getWeekStart(today) ? 'This week’s change' : 'The change it chose'}
         title={review.adjustment}
         body={resolveWeightPlaceholders(review.explanation, units)}
       >
         <SourceNoteLink topic={weeklyFocus.sourceTopic} />
       </HeroCard>
+      {review.effectiveWeekStart === null && (
+        <AppText variant="caption">
+          This review arrived after its week had begun, so it left your plan as it was.
+        </AppText>
+      )}
     </>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity, colors, radii, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 import { Column } from './Column';
@@ -18,9 +19,10 @@ interface BannerProps {
 }
 
 export function Banner({ icon: Icon, color = colors.primary, title, message, children }: BannerProps): ReactElement {
+  useAnnouncement(title ?? message);
+
   return (
     <View
-      aria-live="polite"
       style={[styles.banner, { backgroundColor: applyOpacity(color, 0.09), borderColor: applyOpacity(color, 0.3) }]}
     >
       <Icon size={20} color={color} />

@@ -28,7 +28,11 @@ export function ScreenFrame({ header, footer, isDim, children }: ScreenFrameProp
   return (
     <View style={styles.screen}>
       <ScreenBackground isDim={isDim} />
-      <KeyboardAvoidingView behavior="padding" style={[styles.column, { paddingTop: insets.top }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.column, { paddingTop: insets.top }]}
+      >
         {header}
         {children}
         {footer && (

@@ -30,7 +30,8 @@ export function Sheet({ isOpen, onClose, children }: SheetProps): ReactElement {
   // The modal slides natively, so the library's height animation is off and the scrim fades outside the modal.
   return (
     <>
-      <Animated.View style={[styles.scrim, scrimStyle]} />
+      {/* A touch reaches the scrim only when iOS refused the modal because another was presented. */}
+      <Animated.View onTouchEnd={onClose} style={[styles.scrim, !isOpen && styles.closedScrim, scrimStyle]} />
       <RBSheet
         ref={sheetRef}
         draggable
@@ -43,7 +44,7 @@ export function Sheet({ isOpen, onClose, children }: SheetProps): ReactElement {
           statusBarTranslucent: true,
           navigationBarTranslucent: true,
         }}
-        customAvoidingViewProps={{ behavior: 'padding' }}
+        customAvoidingViewProps={{ behavior: 'padding', keyboardVerticalOffset: -insets.bottom }}
         customStyles={{
           wrapper: [styles.wrapper, { paddingTop: insets.top + spacing.md }],
           container: [styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) + spacing.xs }],
@@ -57,7 +58,8 @@ export function Sheet({ isOpen, onClose, children }: SheetProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim, pointerEvents: 'none' },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  closedScrim: { pointerEvents: 'none' },
   wrapper: { backgroundColor: colors.transparent },
   container: {
     height: 'auto',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import type { Limit } from '@/constants/limits';
 import { triggerHaptic } from '@/utils/haptics';
@@ -23,7 +23,9 @@ interface StepperProps {
 export function Stepper({ label, value, limit, step, suffix = '', onChange }: StepperProps): ReactElement {
   function handleStep(change: number): void {
     triggerHaptic('selection');
-    onChange(clampNumber(value + change, limit.min, limit.max));
+    const changedValue = clampNumber(value + change, limit.min, limit.max);
+    AccessibilityInfo.announceForAccessibility(`${changedValue}${suffix}`);
+    onChange(changedValue);
   }
 
   return (
@@ -34,7 +36,7 @@ export function Stepper({ label, value, limit, step, suffix = '', onChange }: St
         isDisabled={value <= limit.min}
         onPress={() => handleStep(-step)}
       />
-      <AppText variant="cardTitle" aria-live="polite" isCentered style={styles.value}>
+      <AppText variant="cardTitle" isCentered style={styles.value}>
         {`${value}${suffix}`}
       </AppText>
       <IconButton

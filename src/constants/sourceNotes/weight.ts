@@ -18,7 +18,7 @@ The CDC says that gradual loss lasts better, and the trial found otherwise. So E
 
 ## How Evenday uses it
 
-Your weekly target is a small share of your trend weight, and never more than 1 kg. It is 0.25% for the first 14 days, then usually 0.5%. The range of 0.25 to 0.75% and the 14 days are Evenday’s own rules.
+Your weekly target is a small share of your trend weight, and never more than 1 kg (2.2 lb). It is 0.25% for the first 14 days, then usually 0.5%. The range of 0.25 to 0.75% and the 14 days are Evenday’s own rules.
 
 So is the point at which it suggests eating more: a loss of over 1% a week. The portion ideas are practical suggestions that these sources didn’t test.`,
   citation: `Centers for Disease Control and Prevention. Losing Weight.
@@ -70,7 +70,7 @@ The overall pattern is well described. The size of the drop in energy use is les
 
 ## How Evenday uses it
 
-When your trend moves by less than 0.2 kg in 21 days, Evenday checks that it isn’t just scale noise, then starts a plateau review. Those figures are Evenday’s own rule.
+When your trend moves by less than 0.2 kg (0.4 lb) in 21 days, Evenday checks that it isn’t just scale noise, then starts a plateau review. Those figures are Evenday’s own rule.
 
 The review is a chance to take a fresh look at your routine. It never makes your plan stricter.`,
   citation: `Hall KD, Kahan S. Maintenance of lost weight and long-term management of obesity. Med Clin North Am. 2018:183-197.
@@ -94,9 +94,9 @@ This is one trial, and support in person did best. Average regain in the online 
 
 ## How Evenday uses it
 
-Maintenance begins when your trend and your last two weigh-in days are no more than 1 kg above your goal. That is Evenday’s own rule. Your daily priority carries on, with no loss target.
+Maintenance begins when your trend and your last two weigh-in days are no more than 1 kg (2.2 lb) above your goal. That is Evenday’s own rule. Your daily priority carries on, with no loss target.
 
-If you reach 2.3 kg above your goal, Progress offers a return to active loss. The choice is yours.`,
+If you reach 2.3 kg (5 lb) above your goal, Progress offers a return to active loss. The choice is yours.`,
   citation: `Wing RR, et al. A self-regulation program for maintenance of weight loss. N Engl J Med. 2006;355(15):1563-1571. doi:10.1056/NEJMoa061883`,
 };
 

@@ -136,7 +136,8 @@ CREATE TABLE `trendPoints` (
 --> statement-breakpoint
 CREATE TABLE `weeklyReviews` (
 	`weekStart` text PRIMARY KEY NOT NULL,
-	`effectiveWeekStart` text NOT NULL,
+	`effectiveWeekStart` text,
+	`wasLocked` integer NOT NULL,
 	`trendDeltaKg` real,
 	`openedDayCount` integer NOT NULL,
 	`completedPriorityCount` integer NOT NULL,

@@ -108,7 +108,8 @@ const weightEntrySchema = z.object({
 
 const weeklyReviewSchema = z.object({
   weekStart: localDateSchema,
-  effectiveWeekStart: localDateSchema,
+  effectiveWeekStart: z.nullable(localDateSchema),
+  wasLocked: z.boolean(),
   trendDeltaKg: z.nullable(z.number()),
   openedDayCount: countSchema,
   completedPriorityCount: countSchema,

@@ -70,11 +70,18 @@ export function findLeastRecentlyUsed(actions: readonly DailyAction[], context: 
   return findMinimum(oldestActions, (action) => hashText(context.date + action.id));
 }
 
-/** Selects among the allowed actions that satisfy isCandidate. preferences are in descending order of importance. */
+interface SelectionOptions {
+  /** Selected only when no other candidate exists. */
+  avoidedIds?: readonly string[];
+  /** In descending order of importance. */
+  preferences?: readonly ActionPredicate[];
+}
+
+/** Selects among the allowed actions that satisfy isCandidate. */
 export function selectAction(
   context: DayContext,
   isCandidate: ActionPredicate,
-  preferences: readonly ActionPredicate[] = [],
+  { avoidedIds = [], preferences = [] }: SelectionOptions = {},
 ): DailyAction {
   const candidates = listAllowedActions(context).filter(
     (action) => isCandidate(action) && action.id !== context.weeklyFocus.habitActionId,
@@ -84,6 +91,7 @@ export function selectAction(
   const preferredActions = narrowByPreferences(
     candidates.filter((action) => !declinedIds.includes(action.id)),
     [
+      (action) => !avoidedIds.includes(action.id),
       (action) => !recentPriorityIds.includes(action.id),
       createSituationPredicate(context, TEMPORARY_SITUATIONS),
       ...preferences,

@@ -21,22 +21,22 @@ const MIN_ITEM_COUNT = 3;
 const USUAL_ITEM_COUNT = 4;
 const MAX_ITEM_COUNT = 5;
 const BUSY_ITEM_MAX_MINUTES = 5;
-const EASY_DAY_ITEM_MAX_MINUTES = 10;
+const MINIMUM_CHECKLIST_ITEM_MAX_MINUTES = 10;
 const ITEM_REPEAT_DAYS = 5;
 
-function isEasyDay({ isLighterDay, situations }: DayContext): boolean {
-  return isLighterDay || situations.includes('restart') || situations.includes('recovery');
+function hasMinimumChecklist({ usesReducedPriority, situations }: DayContext): boolean {
+  return usesReducedPriority || situations.includes('restart') || situations.includes('recovery');
 }
 
 function getItemCount(context: DayContext): number {
   if (context.isBusy) return BUSY_ITEM_COUNT;
-  if (isEasyDay(context) || context.stage !== 'activeLoss') return MIN_ITEM_COUNT;
+  if (hasMinimumChecklist(context) || context.stage !== 'activeLoss') return MIN_ITEM_COUNT;
   return hasHighEnergy(context.answers) ? MAX_ITEM_COUNT : USUAL_ITEM_COUNT;
 }
 
 function getMaxItemMinutes(context: DayContext): number {
   if (context.isBusy) return BUSY_ITEM_MAX_MINUTES;
-  return isEasyDay(context) ? EASY_DAY_ITEM_MAX_MINUTES : Infinity;
+  return hasMinimumChecklist(context) ? MINIMUM_CHECKLIST_ITEM_MAX_MINUTES : Infinity;
 }
 
 function listItemCandidates(context: DayContext, priority: Priority): DailyAction[] {
@@ -78,7 +78,7 @@ function listRequiredTasks(candidates: readonly DailyAction[], priority: Priorit
 
 function toPlannedItem(task: PlanTask, context: DayContext): PlannedItem {
   const isReduced =
-    context.isLighterWeek || task.durationMinutes > getMaxItemMinutes(context) || isShortenedForPeriod(task, context);
+    context.isReducedWeek || task.durationMinutes > getMaxItemMinutes(context) || isShortenedForPeriod(task, context);
   const { title, detail, durationMinutes } = resolveVariant(task, isReduced, context);
   const { id, type, icon, sourceTopic } = task;
   return { id, type, text: title, detail, icon, durationMinutes, sourceTopic };

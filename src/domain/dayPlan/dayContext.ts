@@ -34,7 +34,7 @@ export interface DayPlanInputs {
   locale: LocaleSettings;
   stage: Stage;
   weeklyFocusId: WeeklyFocusId;
-  isLighterWeek: boolean;
+  isReducedWeek: boolean;
   checkIn: CheckInAnswers | null;
   cycleStatus: CycleStatus;
   trendDirection: TrendDirection | null;
@@ -43,6 +43,10 @@ export interface DayPlanInputs {
   sessionMovedToDate: LocalDate | null;
   lastOpenDate: LocalDate | null;
   lastWeighInDate: LocalDate | null;
+  /** Keeps a completed weigh-in as the priority, although the weight that completed it is now the last weigh-in. */
+  isWeighInCompleted: boolean;
+  /** The checklist items that are completed on the plan day. */
+  completedItemIds: string[];
   /** Oldest first. */
   openedDays: OpenedDay[];
   /** Oldest first. */
@@ -57,7 +61,7 @@ export interface DayContext extends DayPlanInputs {
   situations: Situation[];
   isBusy: boolean;
   /** True when the priority takes its smaller version and the checklist its minimum size. */
-  isLighterDay: boolean;
+  usesReducedPriority: boolean;
 }
 
 function isBodyPatternActive(bodyPattern: BodyPattern, { date, profile, cycleStatus }: DayPlanInputs): boolean {
@@ -102,6 +106,6 @@ export function buildDayContext(inputs: DayPlanInputs): DayContext {
     weeklyFocus: WEEKLY_FOCUSES[inputs.weeklyFocusId],
     situations: listSituations(inputs, answers),
     isBusy: answers.schedule === 'busy',
-    isLighterDay: inputs.isLighterWeek || followsInactiveDay || hasNoRecentCompletion(inputs.openedDays),
+    usesReducedPriority: inputs.isReducedWeek || followsInactiveDay || hasNoRecentCompletion(inputs.openedDays),
   };
 }

@@ -9,7 +9,7 @@ import type { DayContext } from './dayContext';
 const SITUATION_FACTORS: Partial<Record<Situation, PlanFactor>> = {
   restart: { kind: 'schedule', input: 'A fresh start', effect: 'One small step, with your targets unchanged' },
   hunger: { kind: 'hunger', input: 'High hunger', effect: 'Adds a meal with protein and fibre' },
-  poorSleep: { kind: 'sleep', input: 'Restless sleep', effect: 'Makes room for a wind-down' },
+  poorSleep: { kind: 'sleep', input: 'Restless sleep', effect: 'Favours a wind-down, where there’s room' },
   travel: { kind: 'schedule', input: 'A travel day', effect: 'Nothing that needs your kitchen or equipment' },
   period: { kind: 'cycle', input: 'Your period', effect: 'Gentler movement, for comfort' },
   premenstrual: { kind: 'cycle', input: 'Your period is due soon', effect: 'Favours filling snacks' },

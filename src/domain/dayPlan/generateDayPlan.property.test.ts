@@ -25,7 +25,7 @@ const inputsArbitrary = fc
     }),
     stage: fc.constantFrom(...STAGES),
     weeklyFocusId: fc.constantFrom(...WEEKLY_FOCUS_IDS),
-    isLighterWeek: fc.boolean(),
+    isReducedWeek: fc.boolean(),
     checkIn: fc.option(checkInArbitrary),
     cycleStatus: fc.record({
       expectedPeriodDate: fc.option(fc.constant(getDate(7))),

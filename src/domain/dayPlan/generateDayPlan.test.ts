@@ -89,6 +89,12 @@ describe('weekly focus rule', () => {
     expect(WEEKLY_FOCUSES.fibre.actionIds).toContain(generatePlan({ weeklyFocusId: 'fibre' }).priorityId);
   });
 
+  it('avoids an action that is already completed as a checklist item', () => {
+    const { priorityId } = generatePlan();
+
+    expect(generatePlan({ completedItemIds: [priorityId] }).priorityId).not.toBe(priorityId);
+  });
+
   it('makes the habit of the focus the first item', () => {
     expect(generatePlan({ weeklyFocusId: 'fibre' }).items[0].id).toBe(WEEKLY_FOCUSES.fibre.habitActionId);
   });

@@ -7,6 +7,7 @@ import type { DayContext, PlannedSession } from './dayContext';
 
 export const WORKOUT_ACTION_ID = 'workout';
 export const WEIGH_IN_ACTION_ID = 'weigh-in';
+export const SHORT_SESSION_TITLE = 'A short strength session';
 
 /** Anything that can be a priority or a checklist item: a catalogue action, the workout or the weigh-in. */
 export interface PlanTask extends ActionVariant {
@@ -40,7 +41,7 @@ export function createWorkoutTask(session: PlannedSession): PlanTask {
     detail: `${session.durationMinutes} minutes${floorNote}`,
     durationMinutes: session.durationMinutes,
     reducedVariant: {
-      title: 'A short strength session',
+      title: SHORT_SESSION_TITLE,
       detail: `${session.shortDurationMinutes} minutes${floorNote}`,
       durationMinutes: session.shortDurationMinutes,
     },

@@ -54,7 +54,9 @@ function applyRestartRule(context: DayContext): Priority | null {
 
 function applyRecoveryRule(context: DayContext): Priority | null {
   if (!context.situations.includes('recovery')) return null;
-  const action = selectAction(context, ({ suits, type }) => suits.includes('recovery') && type !== 'meal');
+  const action = selectAction(context, ({ suits, type }) => suits.includes('recovery') && type !== 'meal', {
+    avoidedIds: context.completedItemIds,
+  });
   return { rule: 'recovery', task: action, reason: explainRecovery(action, context) };
 }
 
@@ -71,9 +73,10 @@ export function applyWorkoutRule(context: DayContext): Priority | null {
 }
 
 function applyWeighInRule(context: DayContext): Priority | null {
-  const { date, lastWeighInDate, situations } = context;
+  const { date, lastWeighInDate, isWeighInCompleted, situations } = context;
   if (situations.includes('travel') || isDeclinedToday(WEIGH_IN_ACTION_ID, context)) return null;
-  if (lastWeighInDate !== null && countDaysBetween(lastWeighInDate, date) < WEIGH_IN_INTERVAL_DAYS) return null;
+  const hasRecentWeight = lastWeighInDate !== null && countDaysBetween(lastWeighInDate, date) < WEIGH_IN_INTERVAL_DAYS;
+  if (hasRecentWeight && !isWeighInCompleted) return null;
 
   const weighInDays = listRecentDays(context, DAYS_PER_WEEK - 1).filter((day) => day.priorityId === WEIGH_IN_ACTION_ID);
   if (weighInDays.length >= MAX_WEEKLY_WEIGH_IN_PRIORITIES) return null;
@@ -83,7 +86,10 @@ function applyWeighInRule(context: DayContext): Priority | null {
 function applyWeeklyFocusRule(context: DayContext): Priority {
   const isInFocus = (action: DailyAction): boolean => context.weeklyFocus.actionIds.includes(action.id);
   const suitsOverdueSituation = createSituationPredicate(context, listOverdueSituations(context));
-  const action = selectAction(context, () => true, [suitsOverdueSituation, isInFocus]);
+  const action = selectAction(context, () => true, {
+    avoidedIds: context.completedItemIds,
+    preferences: [suitsOverdueSituation, isInFocus],
+  });
   return { rule: 'weeklyFocus', task: action, reason: explainFocusAction(action, context) };
 }
 

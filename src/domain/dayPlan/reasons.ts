@@ -77,7 +77,7 @@ export function explainRestart(action: DailyAction, context: DayContext): string
   if (context.situations.includes('recovery')) {
     return `${describeRecoveryCause(context)}, so you’re easing in with one gentle step.`;
   }
-  return `Your plan is right where you left it, and ${getBenefit(action, context)}.`;
+  return `Your plan is ready when you are, and ${getBenefit(action, context)}.`;
 }
 
 export function explainRecovery(action: DailyAction, context: DayContext): string {

@@ -1,6 +1,6 @@
 import { ISO_WEEKDAYS, type IsoWeekday, type LocalTime } from '@/types/calendar';
-import type { Profile, SleepSchedule } from '@/types/profile';
-import type { ReminderDraft, ReminderKind } from '@/types/reminder';
+import type { Profile, ProfileAnswers, SleepSchedule } from '@/types/profile';
+import type { Reminder, ReminderDraft, ReminderKind } from '@/types/reminder';
 import { shiftTime } from '@/utils/localTime';
 
 const BEDTIME_LEAD_MINUTES = 30;
@@ -12,13 +12,29 @@ export interface ReminderPreset {
   draft: ReminderDraft;
 }
 
-export function getDefaultBedtimeReminderTime({ bedTime }: SleepSchedule): LocalTime {
+function getDefaultBedtimeReminderTime({ bedTime }: SleepSchedule): LocalTime {
   return shiftTime(bedTime, -BEDTIME_LEAD_MINUTES);
 }
 
 /** Returns true for a bedtime reminder at its default time, which follows changes of bedTime. */
 export function isFollowingBedTime({ kind, time }: ReminderDraft, sleepSchedule: SleepSchedule): boolean {
   return kind === 'bedtime' && time === getDefaultBedtimeReminderTime(sleepSchedule);
+}
+
+/** Returns reminder adjusted to a changed profile, where its time or weekdays matched previousProfile. */
+export function applyProfileChange(
+  reminder: Reminder,
+  previousProfile: ProfileAnswers,
+  profile: ProfileAnswers,
+): Reminder {
+  const followsTrainingDays =
+    reminder.destination === 'train' && reminder.weekdays.join() === previousProfile.trainingWeekdays.join();
+  return {
+    ...reminder,
+    time: isFollowingBedTime(reminder, previousProfile) ? getDefaultBedtimeReminderTime(profile) : reminder.time,
+    weekdays: followsTrainingDays ? profile.trainingWeekdays : reminder.weekdays,
+    notificationIds: [],
+  };
 }
 
 export function createReminderDraft(id: string, kind: ReminderKind, sleepSchedule: SleepSchedule): ReminderDraft {

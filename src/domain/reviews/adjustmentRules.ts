@@ -9,6 +9,7 @@ import { createWeightPlaceholder } from '@/utils/units';
 import { hasHighAverageHunger, hasLowAdherence, hasLowAverageEnergy, hasShortAverageSleep } from './activitySummary';
 import type { PlateauChange } from './plateauChange';
 import { getStageFocusId } from './weeklyFocus';
+import type { SafetyConcern } from '../safety';
 import type { FourWeekTrend } from '../trend/trendDirection';
 
 const SLOW_LOSS_TARGET_SHARE = 0.5;
@@ -23,6 +24,10 @@ export interface AdjustmentInputs {
   previousFocusId: WeeklyFocusId | null;
   trainingDaysPerWeek: number;
   canLowerRate: boolean;
+  safetyConcern: SafetyConcern | null;
+  isAboveMaintenanceRange: boolean;
+  /** True when the last 28 days include maintenance, which has no target to compare them with. */
+  followsMaintenance: boolean;
 }
 
 export interface Adjustment {
@@ -33,7 +38,7 @@ export interface Adjustment {
   lowersRate?: boolean;
 }
 
-function describePace(isLowered: boolean): string {
+function describeRateChange(isLowered: boolean): string {
   return isLowered ? 'Your pace eases by one step' : 'Nothing gets stricter';
 }
 
@@ -44,7 +49,7 @@ function describeFourWeeks(trend: FourWeekTrend): string {
 }
 
 function describeAdherence({ completedPriorityCount, openedDayCount }: ActivitySummary): string {
-  if (completedPriorityCount === 0) return 'Last week’s priorities didn’t fit your days.';
+  if (completedPriorityCount === 0) return 'That week’s priorities didn’t fit your days.';
   return `Your priority fitted into ${completedPriorityCount} of ${formatCount(openedDayCount, 'day')}.`;
 }
 
@@ -55,7 +60,7 @@ function adjustForRapidLoss({ fourWeekTrend, canLowerRate }: AdjustmentInputs): 
     kind: 'eatMore',
     weeklyFocusId: 'eatingEnough',
     headline: 'A quicker month than planned',
-    explanation: `Your trend has fallen about ${weeklyLoss} a week for four weeks, which is faster than this plan intends. ${describePace(canLowerRate)}, and this week is about eating a little more.`,
+    explanation: `Your trend has fallen about ${weeklyLoss} a week for four weeks, which is faster than this plan intends. ${describeRateChange(canLowerRate)}, and this week is about eating a little more.`,
     lowersRate: canLowerRate,
   };
 }
@@ -66,8 +71,22 @@ function adjustAfterPlateau({ plateauChange, canLowerRate }: AdjustmentInputs): 
     kind: 'plateauEnded',
     weeklyFocusId: plateauChange.weeklyFocusId,
     headline: 'A level stretch, and one change',
-    explanation: `Your trend held level for three weeks. ${plateauChange.finding} ${describePace(canLowerRate)}.`,
+    explanation: `Your trend held level for three weeks. ${plateauChange.finding} ${describeRateChange(canLowerRate)}.`,
     lowersRate: canLowerRate,
+  };
+}
+
+function adjustForSafetyConcern({ safetyConcern }: AdjustmentInputs): Adjustment | null {
+  if (!safetyConcern) return null;
+  const finding =
+    safetyConcern === 'lowWeight'
+      ? 'is under the usual healthy range for your height'
+      : 'has fallen quickly for three weeks';
+  return {
+    kind: 'eatMore',
+    weeklyFocusId: 'eatingEnough',
+    headline: 'Time to eat a little more',
+    explanation: `Your trend ${finding}. This week is about eating enough, and it’s worth seeing a clinician.`,
   };
 }
 
@@ -98,15 +117,20 @@ function adjustForLowCapacity({ summary, trainingDaysPerWeek }: AdjustmentInputs
     ? `Your energy averaged ${summary.avgEnergy?.toFixed(1)} out of 5.`
     : describeAdherence(summary);
   return {
-    kind: 'lighterWeek',
+    kind: 'reducedWeek',
     weeklyFocusId: 'smallSteps',
     headline: isTired ? 'A tiring week' : 'A full week',
     explanation: `${cause} This week the plan asks less: smaller actions${trainingDaysPerWeek > 1 ? ' and one session fewer' : ''}.`,
   };
 }
 
-function adjustForSlowLoss({ plan, fourWeekTrend, previousFocusId }: AdjustmentInputs): Adjustment | null {
-  if (plan.stage === 'maintenance' || !fourWeekTrend) return null;
+function adjustForSlowLoss({
+  plan,
+  fourWeekTrend,
+  previousFocusId,
+  followsMaintenance,
+}: AdjustmentInputs): Adjustment | null {
+  if (plan.stage === 'maintenance' || followsMaintenance || !fourWeekTrend) return null;
   if (fourWeekTrend.weeklyLossKg >= plan.weeklyTargetKg * SLOW_LOSS_TARGET_SHARE) return null;
   const previousIndex = BEHAVIOUR_FOCUS_IDS.findIndex((focusId) => focusId === previousFocusId);
   const weeklyFocusId = getCyclicElement(BEHAVIOUR_FOCUS_IDS, previousIndex + 1);
@@ -118,14 +142,17 @@ function adjustForSlowLoss({ plan, fourWeekTrend, previousFocusId }: AdjustmentI
   };
 }
 
-function continueUnchanged({ plan, summary, fourWeekTrend }: AdjustmentInputs): Adjustment {
+function continueUnchanged({ plan, summary, fourWeekTrend, isAboveMaintenanceRange }: AdjustmentInputs): Adjustment {
   const weeklyFocusId = getStageFocusId(plan);
   const trendSentence = fourWeekTrend ? `${describeFourWeeks(fourWeekTrend)} ` : '';
+  const advice = isAboveMaintenanceRange
+    ? 'You can return to a steady pace from Progress whenever you like.'
+    : 'Keep going as you are.';
   return {
     kind: 'keepGoing',
     weeklyFocusId,
-    headline: 'A steady week',
-    explanation: `${trendSentence}${describeAdherence(summary)} Keep going as you are. This week is about ${WEEKLY_FOCUSES[weeklyFocusId].subject}.`,
+    headline: isAboveMaintenanceRange ? 'A little above your range' : 'A steady week',
+    explanation: `${trendSentence}${describeAdherence(summary)} ${advice} This week is about ${WEEKLY_FOCUSES[weeklyFocusId].subject}.`,
   };
 }
 
@@ -134,6 +161,7 @@ export function selectAdjustment(inputs: AdjustmentInputs): Adjustment {
   return (
     adjustForRapidLoss(inputs) ??
     adjustAfterPlateau(inputs) ??
+    adjustForSafetyConcern(inputs) ??
     adjustForShortSleep(inputs) ??
     adjustForHunger(inputs) ??
     adjustForLowCapacity(inputs) ??

@@ -3,6 +3,7 @@ import {
   buildActivitySummary,
   buildDailyTrend,
   buildPlan,
+  buildProfile,
   buildTrend,
   FREE_ACCESS,
   getDate,
@@ -26,7 +27,9 @@ function generateReview({ summary = {}, ...overrides } = {}) {
     stageChange: null,
     plateauChange: null,
     previousFocusId: null,
-    trainingDaysPerWeek: 3,
+    followsMaintenance: false,
+    isApplicable: true,
+    profile: buildProfile(),
     access: PREMIUM_ACCESS,
     ...overrides,
   });
@@ -35,12 +38,14 @@ function generateReview({ summary = {}, ...overrides } = {}) {
 it.each([
   ['eatMore', { points: buildLoss(1), plateauChange: PLATEAU_CHANGE }],
   ['plateauEnded', { plateauChange: PLATEAU_CHANGE, summary: { avgSleep: 6 } }],
+  ['eatMore', { profile: buildProfile({ heightCm: 210 }), summary: { avgSleep: 6 } }],
   ['sleepFocus', { summary: { avgSleep: 6.4, avgHunger: 4 } }],
   ['fillingMeals', { summary: { avgSleep: 6.5, avgHunger: 3.8, avgEnergy: 2 } }],
-  ['lighterWeek', { summary: { avgEnergy: 2.4 }, points: buildLoss(0) }],
-  ['lighterWeek', { summary: { adherencePct: 43 } }],
+  ['reducedWeek', { summary: { avgEnergy: 2.4 }, points: buildLoss(0) }],
+  ['reducedWeek', { summary: { adherencePct: 43 } }],
   ['behaviourChange', { summary: { avgEnergy: 2.5, adherencePct: 50 }, points: buildLoss(0.15) }],
   ['behaviourChange', { points: buildLoss(-0.2) }],
+  ['keepGoing', { points: buildLoss(0), followsMaintenance: true }],
   ['keepGoing', { summary: { avgSleep: null, avgHunger: null, avgEnergy: null } }],
 ])('selects %s before any later rule (case %#)', (expectedKind, overrides) => {
   expect(generateReview(overrides).review.adjustmentKind).toBe(expectedKind);

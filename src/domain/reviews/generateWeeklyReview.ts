@@ -6,6 +6,9 @@ import type { TrendPoint } from '@/types/weight';
 import { DAYS_PER_WEEK, getWeekRange, getWeekStart, isDateInRange, shiftDate } from '@/utils/localDate';
 
 import type { Access } from '../access';
+import { findSafetyConcern } from '../safety';
+import { isAboveMaintenanceRange } from '../stages/maintenance';
+import type { Profile } from '@/types/profile';
 import { selectAdjustment, type AdjustmentInputs } from './adjustmentRules';
 import { getEffectiveRate, lowerWeeklyLossRate, MIN_WEEKLY_LOSS_RATE } from '../stages/weeklyTarget';
 import { computeFourWeekTrend } from '../trend/trendDirection';
@@ -13,8 +16,14 @@ import { getTrendOnDate } from '../trend/weightTrend';
 
 export const MIN_REVIEW_ENTRY_COUNT = 3;
 
-export interface WeeklyReviewInputs extends Omit<AdjustmentInputs, 'fourWeekTrend' | 'canLowerRate'> {
+export interface WeeklyReviewInputs extends Pick<
+  AdjustmentInputs,
+  'plan' | 'summary' | 'plateauChange' | 'previousFocusId' | 'followsMaintenance'
+> {
   weekStart: LocalDate;
+  /** False when the adjustment comes too late to change the plan. */
+  isApplicable: boolean;
+  profile: Profile;
   points: readonly TrendPoint[];
   stageChange: Stage | null;
   access: Access;
@@ -35,18 +44,23 @@ function computeTrendDeltaKg(points: readonly TrendPoint[], week: DateRange): nu
 }
 
 export function generateWeeklyReview(inputs: WeeklyReviewInputs): WeeklyReviewResult {
-  const { weekStart, points, plan, summary, stageChange, access } = inputs;
+  const { weekStart, isApplicable, profile, points, plan, summary, stageChange, access } = inputs;
   const week = getWeekRange(weekStart);
+  const trendKg = getTrendOnDate(points, week.endDate) ?? profile.goalWeightKg;
   const adjustment = selectAdjustment({
     ...inputs,
     fourWeekTrend: computeFourWeekTrend(points, week.endDate),
-    canLowerRate: access.stageAdjustments && getEffectiveRate(plan) > MIN_WEEKLY_LOSS_RATE,
+    trainingDaysPerWeek: profile.trainingDaysPerWeek,
+    safetyConcern: findSafetyConcern(points, profile.heightCm, week.endDate),
+    isAboveMaintenanceRange: plan.stage === 'maintenance' && isAboveMaintenanceRange(trendKg, profile.goalWeightKg),
+    canLowerRate: isApplicable && access.stageAdjustments && getEffectiveRate(plan) > MIN_WEEKLY_LOSS_RATE,
   });
   return {
     review: {
       ...summary,
       weekStart,
-      effectiveWeekStart: getWeekStart(plan.currentDate),
+      effectiveWeekStart: isApplicable ? getWeekStart(plan.currentDate) : null,
+      wasLocked: !access.weeklyReviews,
       trendDeltaKg: computeTrendDeltaKg(points, week),
       headline: adjustment.headline,
       adjustmentKind: adjustment.kind,

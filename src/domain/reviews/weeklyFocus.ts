@@ -43,10 +43,10 @@ export function selectWeeklyFocusId(
   return focusId === 'portions' && trendDirection === 'fallingFast' ? 'eatingEnough' : focusId;
 }
 
-export function isLighterWeek(activeReview: WeeklyReview | null): boolean {
-  return activeReview?.adjustmentKind === 'lighterWeek';
+export function isReducedWeek(activeReview: WeeklyReview | null): boolean {
+  return activeReview?.adjustmentKind === 'reducedWeek';
 }
 
 export function countWeeklySessions(trainingDaysPerWeek: number, activeReview: WeeklyReview | null): number {
-  return isLighterWeek(activeReview) ? Math.max(1, trainingDaysPerWeek - 1) : trainingDaysPerWeek;
+  return isReducedWeek(activeReview) ? Math.max(1, trainingDaysPerWeek - 1) : trainingDaysPerWeek;
 }

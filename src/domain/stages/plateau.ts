@@ -2,7 +2,7 @@ import type { DateRange, LocalDate } from '@/types/calendar';
 import type { TrendPoint } from '@/types/weight';
 import { countDaysBetween, listDates, shiftDate } from '@/utils/localDate';
 
-import { LEVEL_BAND_KG, MAX_ENTRY_GAP_DAYS } from '../trend/trendDirection';
+import { hasEntryGap, LEVEL_BAND_KG, selectPointsCovering } from '../trend/trendDirection';
 import { getTrendOnDate } from '../trend/weightTrend';
 
 export const PLATEAU_WINDOW_DAYS = 21;
@@ -12,20 +12,6 @@ const PLATEAU_PERSISTENCE_DAYS = 7;
 function computeWindowLossKg(points: readonly TrendPoint[], endPoint: TrendPoint): number | null {
   const startKg = getTrendOnDate(points, shiftDate(endPoint.date, -PLATEAU_WINDOW_DAYS));
   return startKg === null ? null : startKg - endPoint.trendKg;
-}
-
-/** Returns the last point on or before date and all later points. Returns none when no point is that old. */
-function selectPointsCovering(points: readonly TrendPoint[], date: LocalDate): TrendPoint[] {
-  const startIndex = points.findLastIndex((point) => point.date <= date);
-  return startIndex === -1 ? [] : points.slice(startIndex);
-}
-
-function hasEntryGap(points: readonly TrendPoint[], window: DateRange): boolean {
-  const coveringPoints = selectPointsCovering(points, window.startDate);
-  return coveringPoints.some((point, index) => {
-    const nextPoint = coveringPoints[index + 1];
-    return nextPoint !== undefined && countDaysBetween(point.date, nextPoint.date) > MAX_ENTRY_GAP_DAYS;
-  });
 }
 
 function hasStayedInBand(points: readonly TrendPoint[], window: DateRange): boolean {

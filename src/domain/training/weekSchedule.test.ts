@@ -9,6 +9,7 @@ function scheduleWeek(overrides) {
     sessionCount: 3,
     recoveryDates: [],
     logs: [],
+    completionDates: [],
     ...overrides,
   });
 }
@@ -29,4 +30,16 @@ it('does not plan a session that was done early', () => {
   const sessions = scheduleWeek({ logs: [{ sessionIndex: 1, date: getDate(1) }] });
 
   expect(findPendingSession(sessions, getDate(2))).toBeUndefined();
+});
+
+it('does not move a session that was marked done before a recovery check-in', () => {
+  const [session] = scheduleWeek({ recoveryDates: [MONDAY], completionDates: [MONDAY] });
+
+  expect(session).toMatchObject({ date: MONDAY, completedDate: MONDAY });
+});
+
+it('keeps Wednesday’s session done after Monday is removed from the training days', () => {
+  const sessions = scheduleWeek({ trainingWeekdays: [3, 5], logs: [{ sessionIndex: 1, date: getDate(2) }] });
+
+  expect(sessions.map((session) => session.completedDate)).toEqual([getDate(2), null]);
 });

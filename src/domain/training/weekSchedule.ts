@@ -20,6 +20,8 @@ export interface WeekScheduleInputs {
   recoveryDates: readonly LocalDate[];
   /** The logs of this week. */
   logs: readonly WorkoutLog[];
+  /** The days of this week on which the workout was marked done, with or without a log. */
+  completionDates: readonly LocalDate[];
 }
 
 export function getDefaultTrainingWeekdays(trainingDaysPerWeek: number): IsoWeekday[] {
@@ -28,14 +30,16 @@ export function getDefaultTrainingWeekdays(trainingDaysPerWeek: number): IsoWeek
 
 /** Returns the week's sessions in date order. A recovery day moves its session to the next free day of the week. */
 export function scheduleWeekSessions(inputs: WeekScheduleInputs): ScheduledSession[] {
-  const { weekStart, trainingWeekdays, sessionCount, recoveryDates, logs } = inputs;
+  const { weekStart, trainingWeekdays, sessionCount, recoveryDates, logs, completionDates } = inputs;
   const weekDates = listDates(getWeekRange(weekStart));
-  const sessions = trainingWeekdays.slice(0, sessionCount).map((weekday, sessionIndex): ScheduledSession => ({
-    sessionIndex,
-    date: shiftDate(weekStart, weekday - 1),
-    displacedDates: [],
-    completedDate: logs.findLast((log) => log.sessionIndex === sessionIndex)?.date ?? null,
-  }));
+  const plannedDates = trainingWeekdays.slice(0, sessionCount).map((weekday) => shiftDate(weekStart, weekday - 1));
+  const trainedDates = [...completionDates, ...logs.map((log) => log.date)];
+  // Training on a planned day completes that day's session, also after the training days have changed.
+  const unplannedLogs = logs.filter((log) => !plannedDates.includes(log.date));
+  const sessions = plannedDates.map((date, sessionIndex): ScheduledSession => {
+    const otherDate = unplannedLogs.findLast((log) => log.sessionIndex === sessionIndex)?.date ?? null;
+    return { sessionIndex, date, displacedDates: [], completedDate: trainedDates.includes(date) ? date : otherDate };
+  });
   const isFreeDate = (date: LocalDate): boolean => !sessions.some((session) => session.date === date);
 
   for (const recoveryDate of weekDates.filter((date) => recoveryDates.includes(date))) {
@@ -43,6 +47,7 @@ export function scheduleWeekSessions(inputs: WeekScheduleInputs): ScheduledSessi
     if (!session || session.completedDate === recoveryDate) continue;
     session.displacedDates.push(recoveryDate);
     session.date = weekDates.find((date) => date > recoveryDate && isFreeDate(date)) ?? recoveryDate;
+    if (trainedDates.includes(session.date)) session.completedDate ??= session.date;
   }
   return sessions.sort((first, second) => (first.date < second.date ? -1 : 1));
 }

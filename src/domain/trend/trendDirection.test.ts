@@ -1,4 +1,4 @@
-import { buildDailyTrend, getDate } from '@test/builders';
+import { buildDailyTrend, buildTrend, getDate } from '@test/builders';
 
 import { computeFourWeekTrend } from './trendDirection';
 
@@ -29,4 +29,8 @@ it('returns null when the last weigh-in is over 14 days old', () => {
       getDate(43),
     ),
   ).toBeNull();
+});
+
+it('does not call a trend level across 90 days without an entry', () => {
+  expect(computeFourWeekTrend(buildTrend({ 0: 80, 90: 80.1 }), getDate(90))).toBeNull();
 });

@@ -12,52 +12,64 @@ const TRACK_ASSETS: Record<NoiseTrackId, number> = {
 };
 const TONE_ASSET: number = require('../../../assets/audio/tone.wav');
 
-function configureAudioSession(): Promise<void> {
-  return setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' });
-}
-
 /** A player that is still loading or buffering counts as playing. */
 function toLoopStatus({ error, isLoaded, playing }: AudioStatus, player: AudioPlayer): LoopStatus {
   if (error) return 'failed';
   return isLoaded && !playing && player.paused ? 'paused' : 'playing';
 }
 
-async function startLoop(trackId: NoiseTrackId, onStatus: (status: LoopStatus) => void): Promise<AudioLoop> {
-  await configureAudioSession();
-  const player = createAudioPlayer(TRACK_ASSETS[trackId]);
-  const subscription = player.addListener('playbackStatusUpdate', (status) => onStatus(toLoopStatus(status, player)));
-  player.loop = true;
-  // Android stops background playback after about three minutes unless the player owns the lock screen.
-  player.setActiveForLockScreen(true, { title: NOISE_TRACK_NAMES[trackId], artist: 'Evenday' }, { isLiveStream: true });
-  player.play();
+export function createAudioService(): AudioService {
+  const loopPlayers = new Set<AudioPlayer>();
+  let tonePlayer: AudioPlayer | null = null;
 
-  return {
-    play: () => player.play(),
-    pause: () => player.pause(),
-    setVolume(volume) {
-      player.volume = volume;
-    },
-    getStatus: () => toLoopStatus(player.currentStatus, player),
-    release() {
+  async function startLoop(trackId: NoiseTrackId, onStatus: (status: LoopStatus) => void): Promise<AudioLoop> {
+    await setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' });
+    // Deactivating the session on iOS would resume another app's audio when the sleep timer ends.
+    const player = createAudioPlayer(TRACK_ASSETS[trackId], { keepAudioSessionActive: true });
+    const subscription = player.addListener('playbackStatusUpdate', (status) => onStatus(toLoopStatus(status, player)));
+    loopPlayers.add(player);
+
+    function releasePlayer(): void {
+      loopPlayers.delete(player);
       subscription.remove();
       player.pause();
       player.clearLockScreenControls();
       player.remove();
       player.release();
-    },
-  };
-}
+    }
 
-export function createAudioService(): AudioService {
-  let tonePlayer: AudioPlayer | null = null;
+    try {
+      player.loop = true;
+      // Android stops background playback after about three minutes unless the player owns the lock screen.
+      player.setActiveForLockScreen(
+        true,
+        { title: NOISE_TRACK_NAMES[trackId], artist: 'Evenday' },
+        { isLiveStream: true },
+      );
+      player.play();
+    } catch (error) {
+      releasePlayer();
+      throw error;
+    }
 
-  return {
-    startLoop,
-    async playTone() {
-      await configureAudioSession();
-      tonePlayer ??= createAudioPlayer(TONE_ASSET);
-      await tonePlayer.seekTo(0);
-      tonePlayer.play();
-    },
-  };
+    return {
+      play: () => player.play(),
+      pause: () => player.pause(),
+      setVolume(volume) {
+        player.volume = volume;
+      },
+      getStatus: () => toLoopStatus(player.currentStatus, player),
+      release: releasePlayer,
+    };
+  }
+
+  async function playTone(): Promise<void> {
+    // The mode is shared with a running loop. Without one, the tone leaves the user's own music playing.
+    if (loopPlayers.size === 0) await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+    tonePlayer ??= createAudioPlayer(TONE_ASSET);
+    await tonePlayer.seekTo(0);
+    tonePlayer.play();
+  }
+
+  return { startLoop, playTone };
 }

@@ -4,24 +4,20 @@ import type { MealAnalysis } from '@/types/meal';
 import type { CoreServices, Services } from '../interfaces';
 import type { MealSuggestion } from '../interfaces/mealClient';
 import { PAGE_ROW_COUNT } from '../pagination';
-import { runWithPlan } from '../plan/advancePlan';
-import { completePlannedAction } from '../today/completions';
 
 interface MealSubmission extends MealSuggestion {
   id: string;
   temporaryPhotoUri: string;
-  /** The action on Today that opened the flow. */
-  actionId: string | undefined;
 }
 
 export async function saveMeal(services: Services, submission: MealSubmission): Promise<void> {
-  const { id, suggestion, reason, temporaryPhotoUri, actionId } = submission;
+  const { id, suggestion, reason, temporaryPhotoUri } = submission;
+  const takenAt = services.clock.getNow().toISOString();
   const photoUri = await services.fileStorage.storePhoto(temporaryPhotoUri, id);
   try {
-    await runWithPlan(services, async (tx, { now, plan }) => {
-      await insertMeal(tx, { id, takenAt: now.toISOString(), suggestion, reason, photoUri, saved: true });
-      if (actionId !== undefined) await completePlannedAction(tx, { date: plan.currentDate, actionId });
-    });
+    await services.database.runTransaction((tx) =>
+      insertMeal(tx, { id, takenAt, suggestion, reason, photoUri, saved: true }),
+    );
   } catch (error) {
     await services.fileStorage.deletePhoto(photoUri);
     throw error;

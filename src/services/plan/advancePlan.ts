@@ -18,7 +18,8 @@ import { ensureWeeklyReview } from '../reviews/ensureWeeklyReview';
 // The longest rule looks back 42 days from the last weigh-in, and there is at most one point per day.
 const RECENT_POINT_COUNT = 60;
 
-async function loadPlanContext(tx: Transaction, { clock, locale }: CoreServices): Promise<PlanContext> {
+/** Loads the plan and moves it to the current plan day. ensureWeeklyReview sets latestReview. */
+async function advanceDate(tx: Transaction, { clock, locale }: CoreServices): Promise<PlanContext> {
   const now = clock.getNow();
   const [profile, storedPlan, entitlement, points] = await Promise.all([
     getProfile(tx),
@@ -26,23 +27,19 @@ async function loadPlanContext(tx: Transaction, { clock, locale }: CoreServices)
     findEntitlement(tx),
     listLatestTrendPoints(tx, RECENT_POINT_COUNT),
   ]);
-  const planDate = resolvePlanDate(now, profile, storedPlan.currentDate);
+  const plan = { ...storedPlan, currentDate: resolvePlanDate(now, profile, storedPlan.currentDate) };
+  if (plan.currentDate !== storedPlan.currentDate) await upsertPlan(tx, plan);
   return {
     now,
     locale,
     profile,
-    plan: storedPlan,
+    plan,
     access: getAccess(entitlement, now),
-    lastOpenDate: await findLastOpenDate(tx, planDate),
+    lastOpenDate: await findLastOpenDate(tx, plan.currentDate),
     points,
     trendKg: points.at(-1)?.trendKg ?? profile.startWeightKg,
     latestReview: null,
   };
-}
-
-function advanceDate(context: PlanContext): PlanContext {
-  const { now, profile, plan } = context;
-  return { ...context, plan: { ...plan, currentDate: resolvePlanDate(now, profile, plan.currentDate) } };
 }
 
 async function advanceStage(tx: Transaction, context: PlanContext, event: PlanEvent): Promise<PlanContext> {
@@ -69,8 +66,8 @@ export async function advancePlan(
   services: CoreServices,
   event: PlanEvent = 'open',
 ): Promise<PlanContext> {
-  const storedContext = await loadPlanContext(tx, services);
-  const stagedContext = await advanceStage(tx, advanceDate(storedContext), event);
+  const storedContext = await advanceDate(tx, services);
+  const stagedContext = await advanceStage(tx, storedContext, event);
   const context = advanceTargets(await ensureWeeklyReview(tx, stagedContext));
   if (JSON.stringify(context.plan) !== JSON.stringify(storedContext.plan)) await upsertPlan(tx, context.plan);
   return context;

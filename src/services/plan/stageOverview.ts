@@ -1,6 +1,6 @@
 import { upsertPlan } from '@/db/planRepository';
 import { listStageChanges } from '@/db/stageChangeRepository';
-import type { Access } from '@/domain/access';
+import { canChangeRate, type Access } from '@/domain/access';
 import type { PlateauSummary } from '@/domain/reviews/plateauChange';
 import { buildStageTimeline, type StageTimelineEntry } from '@/domain/stages/stageTimeline';
 import { recomputeWeeklyTarget } from '@/domain/stages/weeklyTarget';
@@ -44,7 +44,8 @@ export function loadStageOverview(services: CoreServices): Promise<StageOverview
 /** The user's own choice applies at once, also on a restart day. */
 export function saveWeeklyLossRate(services: CoreServices, weeklyLossRate: number): Promise<void> {
   return runWithPlan(services, async (tx, { plan, access, trendKg }) => {
-    if (!access.stageAdjustments) throw new Error('Changing weeklyLossRate requires access to stageAdjustments');
+    if (!canChangeRate(plan.weeklyLossRate, access))
+      throw new Error('Changing weeklyLossRate requires access to stageAdjustments');
     await upsertPlan(tx, recomputeWeeklyTarget({ ...plan, weeklyLossRate }, trendKg));
   });
 }

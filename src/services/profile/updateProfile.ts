@@ -1,6 +1,6 @@
 import { upsertProfile } from '@/db/profileRepository';
-import { listReminders, updateReminder } from '@/db/reminderRepository';
-import { getDefaultBedtimeReminderTime, isFollowingBedTime } from '@/domain/reminders/reminderPresets';
+import { listReminders, upsertReminder } from '@/db/reminderRepository';
+import { applyProfileChange } from '@/domain/reminders/reminderPresets';
 import { assertValid, getProfileError } from '@/domain/validation';
 import type { ProfileAnswers } from '@/types/profile';
 
@@ -20,9 +20,9 @@ export async function updateProfile(services: Services, { answers, isGoalSaved }
     await upsertProfile(tx, { ...profile, ...answers, trainingDaysPerWeek: answers.trainingWeekdays.length });
     await advancePlan(tx, services, isGoalSaved ? 'goalSaved' : 'open');
 
-    const followingReminders = (await listReminders(tx)).filter((reminder) => isFollowingBedTime(reminder, profile));
-    for (const { id } of followingReminders)
-      await updateReminder(tx, id, { time: getDefaultBedtimeReminderTime(answers) });
+    for (const reminder of await listReminders(tx)) {
+      await upsertReminder(tx, applyProfileChange(reminder, profile, answers));
+    }
   });
   await reconcileReminders(services);
 }

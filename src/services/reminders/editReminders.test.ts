@@ -63,6 +63,25 @@ it.each([
   expect(listScheduledTimes(services)).toEqual([expectedTime]);
 });
 
+it('moves a reminder for the training days when those change', async () => {
+  const services = await createOnboardedServices();
+  await saveReminder(services, buildDraft({ destination: 'train', weekdays: [1, 3, 5] }));
+
+  await updateProfile(services, { answers: buildProfileAnswers({ trainingWeekdays: [2, 6] }), isGoalSaved: false });
+
+  expect(await services.reminderScheduler.listScheduledIds()).toEqual(['id:2', 'id:6']);
+});
+
+it('keeps an unchanged reminder scheduled when scheduling it again fails', async () => {
+  const services = await createOnboardedServices();
+  await saveReminder(services, buildDraft({ time: '16:00' }));
+  jest.spyOn(services.reminderScheduler, 'schedule').mockRejectedValue(new Error('refused'));
+
+  await reconcileReminders(services);
+
+  expect(listScheduledTimes(services)).toEqual(['16:00']);
+});
+
 const OPERATIONS = {
   save: (services, { draft }) => saveReminder(services, draft),
   toggle: (services, { draft, flag }) => setReminderEnabled(services, { id: draft.id, enabled: flag }),

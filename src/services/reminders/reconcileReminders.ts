@@ -11,14 +11,16 @@ import type { ReminderScheduler } from '../interfaces/reminderScheduler';
 
 const enqueueReconciliation = createSerialQueue();
 
-/** Returns no ids when the system refuses. The list shows an active reminder without ids as not scheduled. */
+/** When the system refuses, the stored ids stay. An edit clears them, so an outdated trigger is then cancelled. */
 function scheduleReminder(
   scheduler: ReminderScheduler,
   reminder: Reminder,
   sleepSchedule: SleepSchedule,
 ): Promise<string[]> {
   const triggers = listTriggers(reminder, sleepSchedule);
-  return scheduler.schedule({ ...buildNotificationContent(reminder), kind: reminder.kind, triggers }).catch(() => []);
+  return scheduler
+    .schedule({ ...buildNotificationContent(reminder), kind: reminder.kind, triggers })
+    .catch(() => reminder.notificationIds);
 }
 
 /**

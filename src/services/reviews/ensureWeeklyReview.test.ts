@@ -2,6 +2,7 @@ import { buildCheckIn, buildDays, buildScenario, getDate, MONDAY } from '@test/b
 import { createServicesWithHistory } from '@test/testServices';
 
 import { loadReviewPage } from './loadReviews';
+import { purchaseSubscription } from '../subscription';
 import { loadTodayOverview } from '../today/todayOverview';
 import { loadWeightEntryPage } from '../weight/progressOverview';
 import { recordWeight } from '../weight/recordWeight';
@@ -71,4 +72,27 @@ it('keeps a past review when one of its entries is edited', async () => {
   await recordWeight(services, { entryId: id, date, weightKg: 78, isConfirmed: true });
 
   expect(await loadReviewPage(services, 0)).toEqual(reviews);
+});
+
+it.each([
+  ['months later', [...buildDays(4, () => ({ weightKg: 80 })), { date: getDate(180) }]],
+  ['by a third entry on Friday', buildDays(12, (dayIndex) => ({ weightKg: dayIndex >= 10 ? 80 : undefined }))],
+])('leaves the plan unchanged for a review that is generated %s', async (_description, days) => {
+  const services = await createServicesWithHistory(buildScenario(days));
+
+  expect(await loadReviewPage(services, 0)).toMatchObject([{ adjustmentKind: 'reducedWeek' }]);
+  expect((await loadTodayOverview(services)).plan.sessionsPerWeek).toBe(3);
+});
+
+it('lowers the rate after a plateau when premium arrives after the week’s first open', async () => {
+  const services = await createServicesWithHistory(
+    buildScenario(
+      buildDays(43, () => ({ weightKg: 80 })),
+      { premium: false },
+    ),
+  );
+
+  await purchaseSubscription(services, 'fake.monthly');
+
+  expect((await loadTodayOverview(services)).plan.weeklyTargetKg).toBeCloseTo(0.32);
 });

@@ -1,69 +1,77 @@
 import type { Transaction } from '@/db/database';
 import { findDayPlan, findLastOpenDate } from '@/db/dayPlanRepository';
 import { listStageChanges } from '@/db/stageChangeRepository';
-import { findWeeklyReview, insertWeeklyReview } from '@/db/weeklyReviewRepository';
+import { findWeeklyReview, upsertWeeklyReview } from '@/db/weeklyReviewRepository';
 import { listLatestWeightEntries } from '@/db/weightEntryRepository';
 import {
   generateWeeklyReview,
   MIN_REVIEW_ENTRY_COUNT,
   type WeeklyReviewInputs,
 } from '@/domain/reviews/generateWeeklyReview';
-import { selectPlateauChange, type PlateauChange } from '@/domain/reviews/plateauChange';
+import { selectPlateauChange } from '@/domain/reviews/plateauChange';
+import {
+  findEndedPlateauStart,
+  hasLeftMaintenanceRecently,
+  listWeekTransitions,
+} from '@/domain/reviews/weekTransitions';
+import { findActiveReview } from '@/domain/reviews/weeklyFocus';
 import type { LocalDate } from '@/types/calendar';
-import type { StageChange } from '@/types/plan';
 import { getNextMonday, getWeekRange, getWeekStart } from '@/utils/localDate';
 
-import { loadActivitySummary, loadPlateauSummary } from './summaries';
 import type { PlanContext } from '../plan/planContext';
+import { loadActivitySummary, loadPlateauSummary } from './summaries';
 
 export async function countMissingReviewEntries(tx: Transaction): Promise<number> {
   return MIN_REVIEW_ENTRY_COUNT - (await listLatestWeightEntries(tx, MIN_REVIEW_ENTRY_COUNT)).length;
 }
 
-/** A stage that ends by the calendar ends as a Monday begins, so that change belongs to the week before. */
-function isChangeOfWeek({ cause, dueDate }: StageChange, weekStart: LocalDate): boolean {
-  const isCalendarChange = cause === 'adaptationCompleted' || cause === 'plateauReviewCompleted';
-  if (isCalendarChange) return dueDate > weekStart && dueDate <= getNextMonday(weekStart);
-  return getWeekStart(dueDate) === weekStart;
-}
-
-async function loadPlateauChange(tx: Transaction, weekChanges: readonly StageChange[]): Promise<PlateauChange | null> {
-  const plateauStart = weekChanges.find((change) => change.cause === 'plateauDetected');
-  if (!plateauStart || weekChanges.at(-1)?.cause !== 'plateauReviewCompleted') return null;
-  return selectPlateauChange(await loadPlateauSummary(tx, plateauStart.dueDate));
-}
-
+/** reviewedDate is the last opened day of the reviewed week. */
 async function loadReviewInputs(
   tx: Transaction,
-  { plan, profile, points, access }: PlanContext,
-  lastOpenDate: LocalDate,
+  context: PlanContext,
+  reviewedDate: LocalDate,
 ): Promise<WeeklyReviewInputs> {
-  const week = getWeekRange(lastOpenDate);
-  const weekChanges = (await listStageChanges(tx)).filter((change) => isChangeOfWeek(change, week.startDate));
+  const { plan, profile, points, access, lastOpenDate } = context;
+  const week = getWeekRange(reviewedDate);
+  const transitions = await listStageChanges(tx);
+  const weekTransitions = listWeekTransitions(transitions, week.startDate);
+  const plateauStartDate = findEndedPlateauStart(weekTransitions);
+  const isFirstOpenOfNextWeek =
+    lastOpenDate === reviewedDate && getNextMonday(reviewedDate) === getWeekStart(plan.currentDate);
   return {
     weekStart: week.startDate,
+    isApplicable: isFirstOpenOfNextWeek || plateauStartDate !== null,
     plan,
+    profile,
     points,
     access,
     summary: await loadActivitySummary(tx, week),
-    stageChange: weekChanges.at(-1)?.toStage ?? null,
-    plateauChange: await loadPlateauChange(tx, weekChanges),
-    previousFocusId: (await findDayPlan(tx, lastOpenDate))?.weeklyFocusId ?? null,
-    trainingDaysPerWeek: profile.trainingDaysPerWeek,
+    stageChange: weekTransitions.at(-1)?.toStage ?? null,
+    plateauChange:
+      plateauStartDate === null ? null : selectPlateauChange(await loadPlateauSummary(tx, plateauStartDate)),
+    previousFocusId: (await findDayPlan(tx, reviewedDate))?.weeklyFocusId ?? null,
+    followsMaintenance: hasLeftMaintenanceRecently(transitions, week.endDate),
   };
 }
 
 /** Generates the review of the last opened week before the current one, once enough weight entries exist. */
 export async function ensureWeeklyReview(tx: Transaction, context: PlanContext): Promise<PlanContext> {
-  const lastOpenDate = await findLastOpenDate(tx, getWeekStart(context.plan.currentDate));
-  if (lastOpenDate === null) return context;
+  const { plan, access } = context;
+  const reviewedDate = await findLastOpenDate(tx, getWeekStart(plan.currentDate));
+  if (reviewedDate === null) return context;
 
-  const storedReview = await findWeeklyReview(tx, getWeekStart(lastOpenDate));
-  if (storedReview) return { ...context, latestReview: storedReview };
-  if ((await countMissingReviewEntries(tx)) > 0) return context;
+  const storedReview = await findWeeklyReview(tx, getWeekStart(reviewedDate));
+  // A purchase, or a renewal that arrives after the week's first open, makes this week's review again in full.
+  const isNewlyUnlocked = findActiveReview(storedReview, plan, access)?.wasLocked === true;
+  if (storedReview && !isNewlyUnlocked) return { ...context, latestReview: storedReview };
+  if (!storedReview && (await countMissingReviewEntries(tx)) > 0) return context;
 
-  const { review, weeklyLossRate } = generateWeeklyReview(await loadReviewInputs(tx, context, lastOpenDate));
-  await insertWeeklyReview(tx, review);
-  const targetWeekStart = weeklyLossRate === context.plan.weeklyLossRate ? context.plan.targetWeekStart : null;
-  return { ...context, latestReview: review, plan: { ...context.plan, weeklyLossRate, targetWeekStart } };
+  const inputs = await loadReviewInputs(tx, context, reviewedDate);
+  const { review, weeklyLossRate } = generateWeeklyReview({
+    ...inputs,
+    isApplicable: inputs.isApplicable || isNewlyUnlocked,
+  });
+  await upsertWeeklyReview(tx, review);
+  const targetWeekStart = weeklyLossRate === plan.weeklyLossRate ? plan.targetWeekStart : null;
+  return { ...context, latestReview: review, plan: { ...plan, weeklyLossRate, targetWeekStart } };
 }

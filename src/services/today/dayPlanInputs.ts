@@ -4,7 +4,7 @@ import { listPriorityChoices } from '@/db/priorityChoiceRepository';
 import { DECLINE_COOLDOWN_DAYS } from '@/domain/dayPlan/actionSelection';
 import type { DayPlanInputs, PlannedSession } from '@/domain/dayPlan/dayContext';
 import { WEIGH_IN_ACTION_ID } from '@/domain/dayPlan/planTask';
-import { findActiveReview, isLighterWeek, selectWeeklyFocusId } from '@/domain/reviews/weeklyFocus';
+import { findActiveReview, isReducedWeek, selectWeeklyFocusId } from '@/domain/reviews/weeklyFocus';
 import { buildSession, getSessionModifiers } from '@/domain/training/buildSession';
 import { getExercise } from '@/domain/training/exerciseFilter';
 import { findPendingSession } from '@/domain/training/weekSchedule';
@@ -53,10 +53,10 @@ export async function loadDayPlanInputs(
     listPriorityChoices(tx, getHistoryRange(date)),
   ]);
 
-  // A weight recorded on the plan day neither changes that day's trend direction nor removes a completed weigh-in.
+  // A weight recorded on the plan day does not change that day's trend direction.
   const earlierPoints = points.filter((point) => point.date < date);
   const trendDirection = computeFourWeekTrend(earlierPoints, date)?.direction ?? null;
-  const isWeighInDone = completions.some((entry) => entry.date === date && entry.actionId === WEIGH_IN_ACTION_ID);
+  const dayCompletions = completions.filter((completion) => completion.date === date);
   const activeReview = findActiveReview(latestReview, plan, access);
   const movedSession = training.scheduledSessions.find(
     (session) => session.displacedDates.includes(date) && session.date > date,
@@ -68,14 +68,16 @@ export async function loadDayPlanInputs(
     locale: context.locale,
     stage: plan.stage,
     weeklyFocusId: selectWeeklyFocusId(plan, activeReview, trendDirection),
-    isLighterWeek: isLighterWeek(activeReview),
+    isReducedWeek: isReducedWeek(activeReview),
     checkIn: training.checkIn,
     cycleStatus,
     trendDirection,
     plannedSession: describePlannedSession(training, context),
     sessionMovedToDate: movedSession?.date ?? null,
     lastOpenDate: context.lastOpenDate,
-    lastWeighInDate: isWeighInDone ? null : (points.at(-1)?.date ?? null),
+    lastWeighInDate: points.at(-1)?.date ?? null,
+    isWeighInCompleted: dayCompletions.some(({ actionId }) => actionId === WEIGH_IN_ACTION_ID),
+    completedItemIds: dayCompletions.filter(({ isPriority }) => !isPriority).map(({ actionId }) => actionId),
     openedDays: dayPlans
       .filter((dayPlan) => dayPlan.date < date)
       .map((dayPlan) => ({

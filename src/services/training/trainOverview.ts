@@ -1,4 +1,4 @@
-import { getActiveSessions } from '@/db/activeSessionRepository';
+import { SHORT_SESSION_TITLE } from '@/domain/dayPlan/planTask';
 import type { Transaction } from '@/db/database';
 import { findDayPlan } from '@/db/dayPlanRepository';
 import { findWorkoutLog, listLatestWorkoutLogs } from '@/db/workoutLogRepository';
@@ -12,6 +12,7 @@ import type { ActiveWorkout, Session, SessionModifiers, WorkoutLog } from '@/typ
 import type { CoreServices } from '../interfaces';
 import { PAGE_ROW_COUNT } from '../pagination';
 import { loadTrainingContext } from './trainingContext';
+import { resolveActiveWorkout } from './workout';
 import { runWithPlan } from '../plan/advancePlan';
 import type { PlanContext } from '../plan/planContext';
 
@@ -45,15 +46,16 @@ async function loadModifiers(
 ): Promise<SessionModifiers> {
   const modifiers = getSessionModifiers(checkIn, profile.cycleEnabled);
   const dayPlan = await findDayPlan(tx, plan.currentDate);
-  const isReducedOnToday = dayPlan?.priorityType === 'workout' && dayPlan.priorityDetails.size !== 'full';
-  return { ...modifiers, isShort: modifiers.isShort || isReducedOnToday };
+  const plannedTitles = dayPlan ? [dayPlan.priorityAction, ...dayPlan.items.map((item) => item.text)] : [];
+  return { ...modifiers, isShort: modifiers.isShort || plannedTitles.includes(SHORT_SESSION_TITLE) };
 }
 
 export function loadTrainOverview(services: CoreServices): Promise<TrainOverview> {
   return runWithPlan(services, async (tx, context) => {
     const planDate = context.plan.currentDate;
+    const activeWorkout = await resolveActiveWorkout(tx, planDate);
     const { checkIn, scheduledSessions, sessionInputs } = await loadTrainingContext(tx, context);
-    const [modifiers, { workout }] = await Promise.all([loadModifiers(tx, context, checkIn), getActiveSessions(tx)]);
+    const modifiers = await loadModifiers(tx, context, checkIn);
     const weekSessions = scheduledSessions.map((scheduled) => ({
       ...scheduled,
       session: buildSession(
@@ -62,7 +64,7 @@ export function loadTrainOverview(services: CoreServices): Promise<TrainOverview
         scheduled.date === planDate ? modifiers : USUAL_SESSION_MODIFIERS,
       ),
     }));
-    return { planDate, access: context.access, checkIn, weekSessions, activeWorkout: workout };
+    return { planDate, access: context.access, checkIn, weekSessions, activeWorkout };
   });
 }
 
@@ -70,8 +72,9 @@ export function loadTrainOverview(services: CoreServices): Promise<TrainOverview
 export function loadSessionOverview(services: CoreServices, requestedIndex?: number): Promise<SessionOverview> {
   return runWithPlan(services, async (tx, context) => {
     const planDate = context.plan.currentDate;
+    const activeWorkout = await resolveActiveWorkout(tx, planDate);
     const { checkIn, scheduledSessions, sessionInputs } = await loadTrainingContext(tx, context);
-    const [modifiers, { workout }] = await Promise.all([loadModifiers(tx, context, checkIn), getActiveSessions(tx)]);
+    const modifiers = await loadModifiers(tx, context, checkIn);
     const sessionIndex = requestedIndex ?? findNextSession(scheduledSessions, planDate)?.sessionIndex ?? 0;
     return {
       planDate,
@@ -79,7 +82,7 @@ export function loadSessionOverview(services: CoreServices, requestedIndex?: num
       modifiers,
       modifiedSession: buildSession(sessionIndex, sessionInputs, modifiers),
       usualSession: buildSession(sessionIndex, sessionInputs, USUAL_SESSION_MODIFIERS),
-      activeWorkout: workout,
+      activeWorkout,
     };
   });
 }

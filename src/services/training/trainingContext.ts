@@ -1,4 +1,6 @@
 import { listCheckIns } from '@/db/checkInRepository';
+import { listCompletions } from '@/db/completionRepository';
+import { WORKOUT_ACTION_ID } from '@/domain/dayPlan/planTask';
 import type { Transaction } from '@/db/database';
 import { listLatestWorkoutLogs } from '@/db/workoutLogRepository';
 import { isRecoveryDay } from '@/domain/checkIn';
@@ -26,8 +28,9 @@ export async function loadTrainingContext(tx: Transaction, context: PlanContext)
   const { plan, profile, access } = context;
   const date = plan.currentDate;
   const week = getWeekRange(date);
-  const [weekCheckIns, recentLogs] = await Promise.all([
+  const [weekCheckIns, weekCompletions, recentLogs] = await Promise.all([
     listCheckIns(tx, week),
+    listCompletions(tx, week),
     listLatestWorkoutLogs(tx, RECENT_LOG_COUNT),
   ]);
   return {
@@ -38,6 +41,9 @@ export async function loadTrainingContext(tx: Transaction, context: PlanContext)
       sessionCount: plan.sessionsPerWeek,
       recoveryDates: weekCheckIns.filter(isRecoveryDay).map((checkIn) => checkIn.date),
       logs: recentLogs.filter((log) => isDateInRange(log.date, week)),
+      completionDates: weekCompletions
+        .filter(({ actionId }) => actionId === WORKOUT_ACTION_ID)
+        .map((completion) => completion.date),
     }),
     // Logs of the plan day are left out, so that finishing a session does not change that day's plan.
     sessionInputs: { date, profile, stage: plan.stage, access, logs: recentLogs.filter((log) => log.date < date) },

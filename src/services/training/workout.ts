@@ -5,7 +5,9 @@ import { insertWorkoutLog, listLatestWorkoutLogs } from '@/db/workoutLogReposito
 import { WORKOUT_ACTION_ID } from '@/domain/dayPlan/planTask';
 import { toWorkoutLog } from '@/domain/training/activeWorkout';
 import { getTrainingPreferences, type TrainingPreferences } from '@/domain/training/exerciseFilter';
+import type { LocalDate } from '@/types/calendar';
 import type { ActiveWorkout, WorkoutLog } from '@/types/workout';
+import { shiftDate } from '@/utils/localDate';
 
 import type { CoreServices } from '../interfaces';
 import { RECENT_LOG_COUNT } from './trainingContext';
@@ -26,6 +28,14 @@ async function logStoredWorkout(tx: Transaction): Promise<WorkoutLog | null> {
 
   await completePlannedAction(tx, { date: log.date, actionId: WORKOUT_ACTION_ID });
   return insertWorkoutLog(tx, log);
+}
+
+/** Returns the workout in progress. One from before the previous plan day is logged and no longer offered. */
+export async function resolveActiveWorkout(tx: Transaction, planDate: LocalDate): Promise<ActiveWorkout | null> {
+  const { workout } = await getActiveSessions(tx);
+  if (!workout || workout.date >= shiftDate(planDate, -1)) return workout;
+  await logStoredWorkout(tx);
+  return null;
 }
 
 /** An unfinished earlier workout is logged first, so that its sets are kept. */

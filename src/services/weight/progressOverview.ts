@@ -26,6 +26,9 @@ import { PAGE_ROW_COUNT } from '../pagination';
 import { runWithPlan } from '../plan/advancePlan';
 import { countMissingReviewEntries } from '../reviews/ensureWeeklyReview';
 
+// A band on the chart bridges up to two days without a check-in.
+const PERIOD_BAND_GAP_DAYS = 3;
+
 export interface ProgressOverview {
   profile: Profile;
   plan: Plan;
@@ -77,7 +80,7 @@ export function loadWeightChart(
     ]);
     // An old point is left out, because the line from it would stretch the axis beyond the range's own values.
     const leadingPoint = previousPoint && findCurrentPoint([previousPoint], range.startDate);
-    const periods = flaggedDates ? listPeriods(profile, flaggedDates) : [];
+    const periods = flaggedDates ? listPeriods(profile, flaggedDates, PERIOD_BAND_GAP_DAYS) : [];
     return {
       range,
       rows: buildChartRows(leadingPoint ? [leadingPoint, ...points] : points, range),

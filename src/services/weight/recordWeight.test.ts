@@ -1,6 +1,7 @@
 import { getDate } from '@test/builders';
 import { createOnboardedServices } from '@test/testServices';
 
+import { loadProfile } from '../profile/loadProfile';
 import { loadWeightEntryPage } from './progressOverview';
 import { recordWeight, removeWeightEntry, restoreWeightEntry } from './recordWeight';
 
@@ -79,4 +80,13 @@ it('states no difference in the confirmation after a long gap', async () => {
   const result = await recordWeight(services, { date: getDate(60), weightKg: 86, isConfirmed: false });
 
   expect(result).toEqual({ status: 'needsConfirmation', differenceKg: null });
+});
+
+it('corrects the start weight when the onboarding entry is edited', async () => {
+  const services = await createOnboardedServices({ startWeightKg: 88 });
+  const [{ id, date }] = await loadWeightEntryPage(services, 0);
+
+  await recordWeight(services, { entryId: id, date, weightKg: 78, isConfirmed: false });
+
+  expect((await loadProfile(services)).startWeightKg).toBe(78);
 });

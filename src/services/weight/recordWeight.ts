@@ -1,4 +1,5 @@
 import type { Transaction } from '@/db/database';
+import { upsertProfile } from '@/db/profileRepository';
 import { findFirstTrendPoint, findTrendPointBefore } from '@/db/trendPointRepository';
 import { deleteWeightEntry, findWeightEntry, listWeightEntries, upsertWeightEntry } from '@/db/weightEntryRepository';
 import { WEIGH_IN_ACTION_ID } from '@/domain/dayPlan/planTask';
@@ -55,11 +56,14 @@ export function recordWeight(services: CoreServices, submission: WeightSubmissio
     const editedEntry = entryId === undefined ? null : await findWeightEntry(tx, entryId);
     await upsertWeightEntry(tx, { createdAt: now.toISOString(), ...editedEntry, date, weightKg });
     await refreshTrend(tx, editedEntry && editedEntry.date < date ? editedEntry.date : date);
+    const isOnboardingEntry = editedEntry?.createdAt === profile.createdAt;
+    if (isOnboardingEntry) await upsertProfile(tx, { ...profile, startWeightKg: weightKg });
 
     const { plan, points } = await advancePlan(tx, services, editedEntry ? 'open' : 'weighIn');
     if (editedEntry) return { status: 'saved', message: 'Your entry and your trend are updated.' };
 
-    await completePlannedAction(tx, { date: plan.currentDate, actionId: WEIGH_IN_ACTION_ID });
+    const isCurrent = date === plan.currentDate || date === toLocalDate(now);
+    if (isCurrent) await completePlannedAction(tx, { date: plan.currentDate, actionId: WEIGH_IN_ACTION_ID });
     const { isWaterRetentionLikely } = await loadCycleStatus(tx, profile, date);
     const { units } = profile;
     const message = describeWeighIn({ entry: submission, points, stage: plan.stage, units, isWaterRetentionLikely });
