@@ -11,8 +11,8 @@ const SAMPLE_SIZE = 200;
 const MINIMUM_RATES: [keyof Metrics, number][] = [
   ['foodAccepted', 0.95],
   ['nonFoodRejected', 0.95],
-  ['coverage', 0.5],
-  ['precision', 0.9],
+  ['coverage', 0.54],
+  ['precision', 0.92],
 ];
 
 const photoDirectory = getPhotoDirectoryArgument();
