@@ -1,6 +1,6 @@
 import initSqlJs, { type Database } from 'sql.js';
 
-import type { SqlDriver } from '@/db/database';
+import type { SqlDriver } from '@/db/sqlDriver';
 
 /** Real SQLite in memory, for Node. Its data outlives a connection, as a file would. */
 export function createMemorySqlDriver(): SqlDriver {

@@ -4,20 +4,8 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { createSerialQueue } from '@/utils/serialQueue';
 
 import { MIGRATIONS } from './migrations.generated';
-
-export type SqlValue = string | number | null;
-
-export interface SqlConnection {
-  /** Runs one statement and returns its rows as arrays of column values. */
-  executeStatement(statement: string, parameters: SqlValue[]): Promise<unknown[][]>;
-  close(): Promise<void>;
-}
-
-export interface SqlDriver {
-  openConnection(): Promise<SqlConnection>;
-  /** Removes the database's files. The connection is closed first. */
-  deleteDatabase(): Promise<void>;
-}
+import { addSelectCache } from './selectCache';
+import type { SqlConnection, SqlDriver } from './sqlDriver';
 
 export type Transaction = Pick<SqliteRemoteDatabase, 'select' | 'insert' | 'update' | 'delete' | 'run' | 'values'>;
 
@@ -47,8 +35,9 @@ async function applyMigrations(tx: Transaction, migrations: typeof MIGRATIONS): 
 
 async function openDatabase(driver: SqlDriver, migrations: typeof MIGRATIONS): Promise<OpenDatabase> {
   const connection = await driver.openConnection();
+  const executeStatement = addSelectCache(connection.executeStatement);
   const orm = drizzle(async (statement, parameters) => ({
-    rows: await connection.executeStatement(statement, parameters),
+    rows: await executeStatement(statement, parameters),
   }));
   try {
     await orm.transaction((tx) => applyMigrations(tx, migrations));

@@ -1,10 +1,7 @@
-import { between, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { between, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Transaction } from './database';
-
-// Keeps the widest table under SQLite's limit of 32,766 parameters per statement.
-const INSERT_BATCH_ROW_COUNT = 500;
 
 interface PreparedSelect<Row> {
   all(placeholderValues: Record<string, unknown>): Promise<Row[]>;
@@ -34,12 +31,16 @@ export function matchDateRange(column: SQLiteColumn): SQL {
   return between(column, sql.placeholder('startDate'), sql.placeholder('endDate'));
 }
 
+/** Binds all rows as one JSON parameter, which is much faster than one parameter per value and has no count limit. */
 export async function insertRows<Table extends SQLiteTable>(
   tx: Transaction,
   table: Table,
-  rows: readonly SQLiteInsertValue<Table>[],
+  rows: readonly Table['$inferInsert'][],
 ): Promise<void> {
-  for (let startIndex = 0; startIndex < rows.length; startIndex += INSERT_BATCH_ROW_COUNT) {
-    await tx.insert(table).values(rows.slice(startIndex, startIndex + INSERT_BATCH_ROW_COUNT));
-  }
+  const columns = Object.entries(getTableColumns(table));
+  const rowValues = rows.map((row: Record<string, unknown>) =>
+    columns.map(([name, column]) => (row[name] == null ? null : column.mapToDriverValue(row[name]))),
+  );
+  const selection = sql.raw(columns.map((_column, index) => `value ->> ${index}`).join(', '));
+  await tx.insert(table).select(sql`select ${selection} from json_each(${JSON.stringify(rowValues)})`);
 }

@@ -1,4 +1,4 @@
-import type { SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { UserData } from '@/types/userData';
 
@@ -31,7 +31,7 @@ export async function readUserData(tx: Transaction): Promise<UserData> {
 async function replaceRows<Table extends SQLiteTable>(
   tx: Transaction,
   table: Table,
-  rows: readonly SQLiteInsertValue<Table>[],
+  rows: readonly Table['$inferInsert'][],
 ): Promise<void> {
   await tx.delete(table);
   await insertRows(tx, table, rows);

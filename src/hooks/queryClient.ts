@@ -1,5 +1,11 @@
 import { QueryClient } from '@tanstack/react-query';
 
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { isVisible: () => boolean };
+  }
+}
+
 // The plan day and the entitlement also change with the clock while the app stays open.
 const CLOCK_REFETCH_INTERVAL_MS = 30_000;
 
@@ -20,4 +26,13 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+}
+
+/** Resolves when the visible screen is current. Hidden screens load after it, since transactions run one at a time. */
+export async function refetchAllQueries(queryClient: QueryClient): Promise<void> {
+  const visibleQueries = queryClient.getQueryCache().findAll({
+    predicate: (query) => query.observers.some(({ options }) => options.meta?.isVisible() ?? true),
+  });
+  await queryClient.invalidateQueries({ predicate: (query) => visibleQueries.includes(query) });
+  void queryClient.invalidateQueries({ predicate: (query) => !visibleQueries.includes(query) });
 }

@@ -5,6 +5,8 @@ import { ValidationError } from '@/domain/validation';
 import type { Services } from '@/services/interfaces';
 import { showToast } from '@/stores/toastStore';
 
+import { refetchAllQueries } from './queryClient';
+
 export type ServiceMutation<Result, Variables> = UseMutationResult<Result, Error, Variables>;
 
 interface ServiceMutationOptions<Result, Variables> {
@@ -20,7 +22,7 @@ export function describeError(error: Error): string {
   return error instanceof ValidationError ? error.message : 'That didn’t work. Please try again.';
 }
 
-/** Runs a use case, reports a failure in a toast, and then refetches every query on screen. */
+/** Runs a use case, reports a failure in a toast, and then refetches every query. */
 export function useServiceMutation<Result, Variables = void>(
   runUseCase: (services: Services, variables: Variables) => Promise<Result>,
   { onMutate, onSuccess, isErrorInline }: ServiceMutationOptions<Result, Variables> = {},
@@ -34,6 +36,6 @@ export function useServiceMutation<Result, Variables = void>(
     onError: (error) => {
       if (!isErrorInline) showToast({ message: describeError(error) });
     },
-    onSettled: () => queryClient.invalidateQueries(),
+    onSettled: () => refetchAllQueries(queryClient),
   });
 }

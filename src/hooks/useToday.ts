@@ -5,12 +5,12 @@ import { loadTodayOverview, type TodayOverview } from '@/services/today/todayOve
 import type { DayPlan } from '@/types/dayPlan';
 
 import { useServiceMutation } from './useServiceMutation';
-import { useServiceQuery } from './useServiceQuery';
+import { useServiceQuery, type ServiceQueryOptions } from './useServiceQuery';
 
 const TODAY_QUERY_KEY = ['today'];
 
-export function useToday(): TodayOverview | undefined {
-  return useServiceQuery(TODAY_QUERY_KEY, loadTodayOverview);
+export function useToday(options?: ServiceQueryOptions): TodayOverview | undefined {
+  return useServiceQuery(TODAY_QUERY_KEY, loadTodayOverview, options);
 }
 
 function applyCompletion(dayPlan: DayPlan, { actionId, isDone }: CompletionChange): DayPlan {

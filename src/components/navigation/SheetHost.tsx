@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { CheckInForm } from '@/components/checkIn/CheckInForm';
 import { WeighInForm } from '@/components/progress/WeighInForm';
 import { Sheet } from '@/components/ui/Sheet';
-import type { TodayOverview } from '@/services/today/todayOverview';
+import { useToday } from '@/hooks/useToday';
 import { closeSheet, useSheetStore } from '@/stores/sheetStore';
 
-interface SheetHostProps {
-  today: TodayOverview;
-}
-
 /** Shows the sheets that any screen or reminder can open. */
-export function SheetHost({ today }: SheetHostProps): ReactElement {
+export function SheetHost(): ReactElement | null {
   const { sheetName, isOpen, editedEntry, openCount } = useSheetStore();
+  // This query is always mounted, so an open is recorded whichever screen is shown.
+  const today = useToday({ isBackground: true });
+
+  if (!today) return null;
   const formKey = `${today.dayPlan.date} ${openCount}`;
 
   return (

@@ -1,6 +1,6 @@
 import { BlurView } from 'expo-blur';
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { use, type ReactElement } from 'react';
+import { use, useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { NowPlayingBar } from '@/components/rest/NowPlayingBar';
@@ -18,6 +18,8 @@ export const TABS = [
   { routeName: 'settings', label: 'Settings', icon: SettingsIcon },
 ];
 
+const PRELOAD_DELAY_MS = 2000;
+
 // VoiceOver has no trait for the tab role.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
@@ -25,6 +27,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const hasPlayback = usePlaybackStore(isPlaybackActive);
   const activeRouteName = state.routes[state.index]?.name;
+
+  // Progress has the heaviest first render, so it is mounted ahead of the first tap, once start-up is over.
+  const preloadProgress = useEffectEvent(() => navigation.preload('progress'));
+  useEffect(() => {
+    const timeoutId = setTimeout(preloadProgress, PRELOAD_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   return (
     <View style={styles.bar} onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}>

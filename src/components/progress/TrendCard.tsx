@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -43,7 +43,7 @@ function summarizeChart({ rows, range }: WeightChartData, units: WeightUnit, loc
   return `Weight chart. Your trend was ${phrases.join(' and ')}.`;
 }
 
-export function TrendCard({ trendKg, fourWeekTrend, units }: TrendCardProps): ReactElement {
+export const TrendCard = memo(function TrendCard({ trendKg, fourWeekTrend, units }: TrendCardProps): ReactElement {
   const { locale } = useServices();
   const [rangeName, setRangeName] = useState<ChartRangeName>('fourWeeks');
   const [selectedRow, setSelectedRow] = useState<ChartRow | null>(null);
@@ -75,7 +75,7 @@ export function TrendCard({ trendKg, fourWeekTrend, units }: TrendCardProps): Re
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: spacing.lg },

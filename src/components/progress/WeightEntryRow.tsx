@@ -11,18 +11,18 @@ import type { WeightEntry, WeightEntryWithTrend } from '@/types/weight';
 import { formatRelativeDate } from '@/utils/dateFormat';
 import { formatWeight } from '@/utils/units';
 
-interface WeightEntryRowProps {
-  entry: WeightEntryWithTrend;
+// The entry's fields are separate props, so that a reloaded list with equal values renders no row again.
+interface WeightEntryRowProps extends WeightEntryWithTrend {
   today: LocalDate;
   units: WeightUnit;
   onDelete: (entry: WeightEntry) => void;
 }
 
 export const WeightEntryRow = memo(function WeightEntryRow({
-  entry,
   today,
   units,
   onDelete,
+  ...entry
 }: WeightEntryRowProps): ReactElement {
   const { locale } = useServices();
   const dateText = formatRelativeDate(entry.date, today, locale);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity, colors, radii, sizes } from '@/constants/theme';
@@ -10,13 +10,13 @@ export interface IconTileProps {
   color?: string;
 }
 
-export function IconTile({ icon: Icon, color = colors.primary }: IconTileProps): ReactElement {
+export const IconTile = memo(function IconTile({ icon: Icon, color = colors.primary }: IconTileProps): ReactElement {
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: applyOpacity(color) }]}>
       <Icon size={20} color={color} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

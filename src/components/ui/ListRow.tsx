@@ -11,6 +11,7 @@ import { IconTile, type IconTileProps } from './IconTile';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const MIN_WIDTH_FOR_ICON = 240;
+const CHEVRON = <ChevronRightIcon size={20} color={colors.textSecondary} />;
 
 export interface ListRowContent extends Partial<IconTileProps> {
   title: string;
@@ -53,7 +54,7 @@ export function ListRow({
   return (
     <Touchable style={[styles.row, style]} {...touchableProps}>
       {content}
-      {trailing === undefined && <ChevronRightIcon size={20} color={colors.textSecondary} />}
+      {trailing === undefined && CHEVRON}
     </Touchable>
   );
 }

@@ -5,7 +5,8 @@ import { clampNumber } from '@/utils/numbers';
 
 import { getTrendOnDate } from './weightTrend';
 
-const MAX_CHART_ROW_COUNT = 92;
+const MAX_DAILY_ROW_COUNT = 92;
+const SAMPLED_POINT_COUNT = 52;
 const MIN_CHART_DAYS = 7;
 const MAX_AXIS_INTERVAL_COUNT = 4;
 const AXIS_STEPS = [0.5, 1, 2, 5, 10, 20, 50, 100];
@@ -32,7 +33,8 @@ export function getChartRange(rangeName: ChartRangeName, firstEntryDate: LocalDa
 
 /** Returns how many days share one plotted point, which bounds the point count of a long range. */
 export function getBucketDays({ startDate, endDate }: DateRange): number {
-  return Math.ceil((countDaysBetween(startDate, endDate) + 1) / MAX_CHART_ROW_COUNT);
+  const dayCount = countDaysBetween(startDate, endDate) + 1;
+  return dayCount <= MAX_DAILY_ROW_COUNT ? 1 : Math.ceil(dayCount / SAMPLED_POINT_COUNT);
 }
 
 /** points holds the range's sampled points, preceded by the last point before the range when there is one. */

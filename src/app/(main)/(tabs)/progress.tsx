@@ -23,7 +23,7 @@ export default function ProgressScreen(): ReactElement {
       initialRowCount={3}
       getKey={(entry) => String(entry.id)}
       renderRow={(entry) => (
-        <WeightEntryRow entry={entry} today={today} units={overview.profile.units} onDelete={removeEntry} />
+        <WeightEntryRow {...entry} today={today} units={overview.profile.units} onDelete={removeEntry} />
       )}
     >
       <ProgressSummary overview={overview} />
