@@ -55,7 +55,7 @@ export default function WelcomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.backgroundDeep },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.md },
-  scene: { flexGrow: 1, minHeight: 130 },
+  scene: { flexGrow: 1, minHeight: 230 },
   column: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,

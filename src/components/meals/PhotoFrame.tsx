@@ -14,7 +14,23 @@ export function PhotoFrame({ photoUri, children }: PhotoFrameProps): ReactElemen
   return (
     <View style={styles.frame}>
       {photoUri !== undefined && (
-        <Image accessibilityLabel="Your meal" source={photoUri} cachePolicy="none" style={StyleSheet.absoluteFill} />
+        <>
+          <Image
+            accessibilityLabel=""
+            source={photoUri}
+            cachePolicy="none"
+            blurRadius={30}
+            style={[StyleSheet.absoluteFill, styles.backdrop]}
+          />
+          {/* Uncropped, so that the user sees everything that is sent. */}
+          <Image
+            accessibilityLabel="Your meal"
+            source={photoUri}
+            cachePolicy="none"
+            contentFit="contain"
+            style={StyleSheet.absoluteFill}
+          />
+        </>
       )}
       {children}
     </View>
@@ -22,10 +38,11 @@ export function PhotoFrame({ photoUri, children }: PhotoFrameProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  backdrop: { opacity: 0.45 },
   frame: {
     flexGrow: 1,
     minHeight: 130,
-    maxHeight: 520,
+    maxHeight: 470,
     borderRadius: radii.hero,
     borderWidth: 1,
     borderColor: colors.borderHighlight,

@@ -68,8 +68,8 @@ export function HeightField(): ReactElement {
 
   return (
     <Section title="Height">
-      {heightUnit === 'cm' ? <MetricHeightInput {...field} /> : <ImperialHeightInput {...field} />}
       <ErrorText message={field.errorMessage} />
+      {heightUnit === 'cm' ? <MetricHeightInput {...field} /> : <ImperialHeightInput {...field} />}
     </Section>
   );
 }

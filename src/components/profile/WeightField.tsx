@@ -20,6 +20,8 @@ export function WeightField({ name, label, getError }: WeightFieldProps): ReactE
 
   return (
     <Section title={label}>
+      {/* Above the input, where neither the keyboard nor the footer can cover it. */}
+      <ErrorText message={errorMessage} />
       <NumberField
         key={units}
         ref={registerInput}
@@ -29,7 +31,6 @@ export function WeightField({ name, label, getError }: WeightFieldProps): ReactE
         initialText={Number.isNaN(weightKg) ? '' : formatWeightValue(weightKg, units)}
         onChangeNumber={(weight) => setValue(convertToKg(weight, units))}
       />
-      <ErrorText message={errorMessage} />
     </Section>
   );
 }

@@ -70,7 +70,7 @@ export function ReviewDetails({ review, units }: ReviewDetailsProps): ReactEleme
       )}
       <HeroCard
         scene={weeklyFocus.type}
-        label={review.effectiveWeekStart === getWeekStart(today) ? 'This week’s change' : 'The change it chose'}
+        label={review.effectiveWeekStart === getWeekStart(today) ? 'This week' : 'The next step'}
         title={review.adjustment}
         body={resolveWeightPlaceholders(review.explanation, units)}
       >

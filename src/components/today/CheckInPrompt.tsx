@@ -19,7 +19,7 @@ export function CheckInPrompt(): ReactElement {
   const isNarrow = useIsNarrowLayout(MIN_WIDTH_FOR_ICON);
 
   return (
-    <Row isWrapping style={[surfaceStyles.card, styles.card]}>
+    <Row gap={isNarrow ? 'xs' : 'md'} isWrapping style={[surfaceStyles.card, styles.card]}>
       {!isNarrow && <IconTile icon={SparklesIcon} />}
       <Column style={styles.text}>
         <AppText variant="row">How are you today?</AppText>

@@ -38,7 +38,7 @@ export function Button({
   isDisabled,
   isBusy,
 }: ButtonProps): ReactElement {
-  const { backgroundColor, labelColor } = BUTTON_COLORS[variant];
+  const { backgroundColor, labelColor } = BUTTON_COLORS[isDisabled ? 'secondary' : variant];
 
   return (
     <Touchable
@@ -48,7 +48,7 @@ export function Button({
       onPress={isBusy ? undefined : () => onPress()}
       style={[styles.button, isCompact && styles.compact, { backgroundColor }]}
     >
-      {variant === 'primary' && (
+      {variant === 'primary' && !isDisabled && (
         <LinearGradient colors={[colors.primary, colors.primaryDeep]} style={StyleSheet.absoluteFill} />
       )}
       <View style={[styles.content, isBusy && styles.hidden]}>

@@ -24,5 +24,5 @@ export const HeroScene = memo(function HeroScene({ scene, label }: HeroSceneProp
 
 const styles = StyleSheet.create({
   scene: { width: '100%', aspectRatio: 350 / 116 },
-  label: { position: 'absolute', top: 18, left: spacing.xl, width: '62%' },
+  label: { position: 'absolute', top: 18, left: spacing.xl, width: '52%' },
 });

@@ -52,8 +52,14 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
 }
 
 const styles = StyleSheet.create({
-  // The negative margin gives each of the seven targets 44 points on a 320-point screen.
-  row: { flexDirection: 'row', justifyContent: 'space-between', marginHorizontal: -6 },
+  // On a 320-point screen the row extends into the screen's padding, so that each target keeps 44 points.
+  row: {
+    width: '100%',
+    minWidth: ISO_WEEKDAYS.length * sizes.touchTarget,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
   target: { flex: 1, maxWidth: 56, minHeight: sizes.touchTarget, justifyContent: 'center', padding: 3 },
   circle: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
 });
