@@ -56,11 +56,11 @@ export async function completeOnboarding(page: Page, { floorWork = true, cycleEn
   await pressButton(page, 'Set up my plan');
   await pressButton(page, 'I understand and agree');
   await enterMeasurements(page);
-  for (const title of ['When does your day run?', 'How often can you train?', 'What can you train with?']) {
+  for (const title of ['When do you wake and sleep?', 'How often can you train?', 'What can you train with?']) {
     await pressButton(page, 'Continue');
     await expect(getHeading(page, title)).toBeVisible();
   }
-  if (!floorWork) await selectOption(page, 'Keep me off the floor');
+  if (!floorWork) await selectOption(page, 'Avoid the floor');
   await pressButton(page, 'Continue');
   await expect(getHeading(page, 'Plan around your cycle?')).toBeVisible();
   if (cycleEnabled) await page.getByRole('switch', { name: 'Cycle context' }).click();

@@ -161,5 +161,5 @@ it('says on a recovery day why Today left strength out', async () => {
 
   await renderApp(services, '/train');
 
-  expect(screen.getByText(/Your energy is low, so Today left strength out/)).toBeVisible();
+  expect(screen.getByText(/Your energy is low, so today’s plan leaves strength out/)).toBeVisible();
 });

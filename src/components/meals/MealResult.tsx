@@ -35,6 +35,9 @@ export function MealResult({ suggestion, reason, photoUri }: MealResultProps): R
     <MealScreen
       footer={
         <>
+          <AppText variant="caption" isCentered>
+            It can misread a plate, and doesn’t know your allergies.
+          </AppText>
           <Button
             label="Save to my journal"
             isBusy={isPending}
@@ -54,9 +57,6 @@ export function MealResult({ suggestion, reason, photoUri }: MealResultProps): R
         </AppText>
         <AppText color={colors.textOnHero}>{reason}</AppText>
       </Card>
-      <AppText variant="caption" isCentered>
-        An automatic suggestion. It can misread a plate, and doesn’t know your allergies.
-      </AppText>
     </MealScreen>
   );
 }

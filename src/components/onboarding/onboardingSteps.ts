@@ -23,13 +23,13 @@ interface OnboardingStep {
 export const ONBOARDING_STEPS: readonly OnboardingStep[] = [
   {
     title: 'Before we begin',
-    subtitle: 'What Evenday is, and who it’s for.',
+    subtitle: 'Evenday is wellness support, not medical care.',
     Fields: DisclaimerList,
     submitLabel: 'I understand and agree',
   },
   { title: 'Where are you starting?', subtitle: 'These numbers stay on this phone.', Fields: MeasurementFields },
   {
-    title: 'When does your day run?',
+    title: 'When do you wake and sleep?',
     subtitle: 'Your plan follows your hours, night shifts included.',
     Fields: SleepScheduleFields,
   },

@@ -20,7 +20,7 @@ interface CurrentStageCardProps {
 }
 
 function describeNextStage({ plan, profile }: StageOverview, locale: LocaleSettings): ListRowContent {
-  if (plan.stage === 'maintenance') return { title: 'No end date', caption: 'Only a goal that you save moves you on' };
+  if (plan.stage === 'maintenance') return { title: 'No end date', caption: 'Stay until you choose a new goal' };
   const endDate = getStageEndDate(plan);
   if (endDate)
     return {

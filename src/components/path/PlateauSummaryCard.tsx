@@ -44,7 +44,7 @@ export function PlateauSummaryCard(): ReactElement | null {
     {
       icon: CompassIcon,
       color: colors.meals,
-      title: `One thing to try: ${WEEKLY_FOCUSES[weeklyFocusId].subject}`,
+      title: `To try from Monday: ${WEEKLY_FOCUSES[weeklyFocusId].subject}`,
       caption: finding,
     },
   ];

@@ -23,7 +23,7 @@ interface ProductOptionsProps {
 }
 
 function describePeriod({ periodCount, periodUnit }: Product): string {
-  return periodCount === 1 ? PERIOD_NAMES[periodUnit] : `${periodCount} ${periodUnit}s`;
+  return periodCount === 1 ? PERIOD_NAMES[periodUnit] : `${periodCount}-${periodUnit}`;
 }
 
 export function describePrice({ displayPrice, periodCount, periodUnit }: Product): string {
@@ -57,8 +57,8 @@ export function ProductOptions({ paywall }: ProductOptionsProps): ReactElement {
           key={product.id}
           isStandalone
           role="radio"
-          title={describePeriod(product)}
-          caption={describePrice(product)}
+          title={describePrice(product)}
+          caption={`${describePeriod(product)} plan`}
           isChecked={product === paywall.selectedProduct}
           onToggle={() => paywall.selectProduct(product.id)}
         />

@@ -71,10 +71,12 @@ export function SubscriptionOffer({ feature }: SubscriptionOfferProps): ReactEle
     <Screen header={<ScreenHeader title="Evenday Premium" dismissal="close" />} footer={footer}>
       <HeroCard scene="premium" label="With Premium" title={lead.title} body={`${lead.caption}.`} />
       <ProductOptions paywall={paywall} />
-      <AppText variant="caption">
-        Charged to your store account. It renews at the same price and period unless you cancel in the store at least a
-        day before.
-      </AppText>
+      {selectedProduct && (
+        <AppText variant="caption">
+          Charged to your store account. It renews at the same price and period unless you cancel in the store at least
+          a day before.
+        </AppText>
+      )}
       <Section title={feature ? 'Also included' : 'Included'}>
         <Card>
           <FeatureList features={Object.values(PREMIUM_FEATURE_ROWS).filter((row) => row !== lead)} />

@@ -9,18 +9,12 @@ import { colors } from '@/constants/theme';
 export function DisclaimerList(): ReactElement {
   return (
     <>
-      <HeroCard
-        scene="care"
-        label="Your wellbeing"
-        title="Support, not medical care"
-        body="Evenday offers general wellness education and behaviour support. It doesn’t diagnose or treat anything. Stop any exercise that hurts."
-      />
       <ListCard>
         <ListRow
           icon={HandHeartIcon}
           color={colors.cycle}
           title="Not for everyone"
-          caption="Evenday isn’t for under-18s, during pregnancy, or with an eating disorder, now or in the past."
+          caption="Evenday isn’t for you if you’re under 18, pregnant, or have ever had an eating disorder."
         />
         <ListRow
           icon={StethoscopeIcon}
@@ -29,6 +23,12 @@ export function DisclaimerList(): ReactElement {
           caption="If you’re breastfeeding, or under treatment for any condition."
         />
       </ListCard>
+      <HeroCard
+        scene="care"
+        label="Your wellbeing"
+        title="Support, not medical care"
+        body="Evenday offers general wellness education and behaviour support. It doesn’t diagnose or treat anything. Stop any exercise that hurts."
+      />
     </>
   );
 }

@@ -17,7 +17,7 @@ const EQUIPMENT_ROWS: Record<Equipment, { icon: LucideIcon; caption: string }> =
 
 const FLOOR_WORK_OPTIONS = [
   { value: true, label: 'Fine by me' },
-  { value: false, label: 'Keep me off the floor' },
+  { value: false, label: 'Avoid the floor' },
 ];
 
 export function EquipmentFields(): ReactElement {

@@ -40,7 +40,7 @@ export function TrainingDayFields(): ReactElement {
         icon={CalendarIcon}
         color={colors.strength}
         title="Sessions never pile up"
-        message="After a short night, that day’s session moves to a free day. One you don’t get to simply drops away."
+        message="After a short night, that day’s session moves to a free day. If you skip one, there’s nothing to make up."
       />
     </>
   );

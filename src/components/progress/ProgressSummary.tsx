@@ -45,6 +45,7 @@ export function ProgressSummary({ overview }: ProgressSummaryProps): ReactElemen
         trailing={<Button isCompact icon={PlusIcon} label="Weigh in" onPress={() => openSheet('weighIn')} />}
       />
       {weighInMessage !== null && <Banner icon={CheckIcon} message={weighInMessage} />}
+      {safetyConcern && <SafetyCard concern={safetyConcern} />}
       {latestPoint ? (
         <TrendCard trendKg={latestPoint.trendKg} fourWeekTrend={fourWeekTrend} units={profile.units} />
       ) : (
@@ -57,7 +58,6 @@ export function ProgressSummary({ overview }: ProgressSummaryProps): ReactElemen
           <Button variant="light" label="Add a weight" onPress={() => openSheet('weighIn')} />
         </HeroCard>
       )}
-      {safetyConcern && <SafetyCard concern={safetyConcern} />}
       {isAboveRange && (
         <IllustratedCard
           scene="activeLoss"

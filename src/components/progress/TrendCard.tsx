@@ -48,6 +48,7 @@ export const TrendCard = memo(function TrendCard({ trendKg, fourWeekTrend, units
   const [rangeName, setRangeName] = useState<ChartRangeName>('fourWeeks');
   const [selectedRow, setSelectedRow] = useState<ChartRow | null>(null);
   const chart = useServiceQuery(['weightChart', rangeName], (services) => loadWeightChart(services, rangeName));
+  const hasSinglePoint = chart?.rows.filter((row) => row.trendKg !== null).length === 1;
   const cardWidth = Math.min(useWindowDimensions().width, sizes.maxContentWidth) - 2 * sizes.screenPadding;
 
   return (
@@ -66,6 +67,11 @@ export const TrendCard = memo(function TrendCard({ trendKg, fourWeekTrend, units
         </Column>
         <View style={styles.axis}>{chart && <ChartAxis chart={chart} />}</View>
       </Column>
+      {hasSinglePoint && (
+        <AppText variant="caption" isCentered>
+          Your line starts with another day’s weigh-in.
+        </AppText>
+      )}
       <SegmentedControl
         isCompact
         label="Chart range"

@@ -26,7 +26,8 @@ interface TrendReadoutProps {
 function describeFourWeekTrend({ changeKg, direction }: FourWeekTrend, units: WeightUnit): ChipProps {
   if (direction === 'level') return { icon: MoveRightIcon, label: 'Level for 4 weeks', color: colors.strength };
   const label = `${formatWeightChange(changeKg, units)} in 4 weeks`;
-  return changeKg < 0 ? { icon: TrendingDownIcon, label } : { icon: TrendingUpIcon, label, color: colors.strength };
+  const color = direction === 'falling' ? colors.primary : colors.strength;
+  return { icon: changeKg < 0 ? TrendingDownIcon : TrendingUpIcon, label, color };
 }
 
 export function TrendReadout({ trendKg, fourWeekTrend, selectedRow, units }: TrendReadoutProps): ReactElement {

@@ -32,7 +32,7 @@ interface WeighInFormProps {
 
 function describeDifference(differenceKg: number | null, units: WeightUnit): string {
   if (differenceKg === null) return 'Just a quick check, in case of a slip of the thumb.';
-  return `That’s ${formatWeight(Math.abs(differenceKg), units)} from your trend, so this is only a check for a typo.`;
+  return `That’s ${formatWeight(Math.abs(differenceKg), units)} from your trend. Just checking it isn’t a typo.`;
 }
 
 export function WeighInForm({ units, lastWeightKg, editedEntry }: WeighInFormProps): ReactElement {

@@ -23,7 +23,7 @@ export function DestinationSheet({ isOpen, value, onChange, onClose }: Destinati
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose}>
-      <SheetContent title="A tap opens" onClose={onClose}>
+      <SheetContent title="This reminder opens" onClose={onClose}>
         <ListCard>
           {REMINDER_DESTINATIONS.map((destination) => (
             <CheckRow

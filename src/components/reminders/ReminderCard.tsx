@@ -42,7 +42,7 @@ export function ReminderCard({ reminder, sleepSchedule, isHero, onDelete }: Remi
       <SwipeToDelete onDelete={onDelete}>
         {(isRevealed) => (
           <>
-            {isHero && <HeroScene scene="winddown" label="Before bed" />}
+            {isHero && <HeroScene scene="winddown" label={DESTINATION_APPEARANCES[destination].title} />}
             <Row style={styles.row}>
               <Touchable
                 onPress={() => !isRevealed && router.push(`/reminders/${id}`)}

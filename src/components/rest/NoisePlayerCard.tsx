@@ -14,7 +14,7 @@ const TIMER_OPTIONS = [
   { value: 15, label: '15 min' },
   { value: 30, label: '30 min' },
   { value: 60, label: '60 min' },
-  { value: null, label: 'None', description: 'No timer' },
+  { value: null, label: 'No timer' },
 ];
 
 const STATUS_LABELS: Record<PlaybackState['status'], string> = {

@@ -8,7 +8,7 @@ import { useReminders } from '@/hooks/useReminders';
 import type { ReminderOverview } from '@/services/reminders/reminderOverview';
 
 function describeReminders(overview: ReminderOverview | undefined): string {
-  if (!overview || overview.reminders.length === 0) return 'Daily and bedtime';
+  if (!overview || overview.reminders.length === 0) return 'None yet';
   if (overview.permission !== 'granted') return 'Notifications are off';
   return overview.isPaused ? 'Paused' : `${overview.activeReminders.length} switched on`;
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { IllustratedCard } from '@/components/ui/IllustratedCard';
+import { Section } from '@/components/ui/Section';
 import { TextButton } from '@/components/ui/TextButton';
 import { useServices } from '@/contexts/ServicesContext';
 import { createBedtimePresetDraft } from '@/domain/reminders/reminderPresets';
@@ -24,14 +25,17 @@ export function BedtimeOfferCard({ sleepSchedule }: BedtimeOfferCardProps): Reac
   const draft = createBedtimePresetDraft(sleepSchedule);
 
   return (
-    <IllustratedCard
-      scene="winddown"
-      label="Optional"
-      title="A reminder before bed?"
-      body={`One quiet nudge at ${formatTime(draft.time, locale)}, which opens a short wind-down.`}
-    >
-      <Button isCompact variant="secondary" label="Remind me" onPress={() => addReminder(draft)} />
-      <TextButton label="No thanks" onPress={() => updatePreferences({ isBedtimeOfferDismissed: true })} />
-    </IllustratedCard>
+    <Section title="Reminders">
+      {' '}
+      <IllustratedCard
+        scene="winddown"
+        label="Optional"
+        title="A reminder before bed?"
+        body={`One quiet nudge at ${formatTime(draft.time, locale)}, which opens a short wind-down.`}
+      >
+        <Button isCompact variant="secondary" label="Remind me" onPress={() => addReminder(draft)} />
+        <TextButton label="No thanks" onPress={() => updatePreferences({ isBedtimeOfferDismissed: true })} />
+      </IllustratedCard>
+    </Section>
   );
 }

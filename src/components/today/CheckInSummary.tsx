@@ -2,9 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { BedIcon, ClockIcon, DropletIcon, LuggageIcon, MoonIcon, UtensilsIcon, ZapIcon } from '@/components/ui/icons';
+import {
+  BedIcon,
+  ClockIcon,
+  DropletIcon,
+  LuggageIcon,
+  MoonIcon,
+  PenLineIcon,
+  UtensilsIcon,
+  ZapIcon,
+} from '@/components/ui/icons';
 import { Row } from '@/components/ui/Row';
-import { TextButton } from '@/components/ui/TextButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { colors } from '@/constants/theme';
 import { hasHighEnergy, hasHighHunger, hasLowEnergy, hasPoorSleep } from '@/domain/checkIn';
 import { openSheet } from '@/stores/sheetStore';
@@ -28,7 +37,7 @@ export function CheckInSummary({ checkIn, cycleEnabled }: CheckInSummaryProps): 
         {checkIn.schedule === 'travel' && <Chip icon={LuggageIcon} color={colors.strength} label="Travel" />}
         {cycleEnabled && checkIn.period && <Chip icon={DropletIcon} color={colors.cycle} label="Period" />}
       </Row>
-      <TextButton label="Edit check-in" color={colors.primary} onPress={() => openSheet('checkIn')} />
+      <IconButton icon={PenLineIcon} label="Edit check-in" onPress={() => openSheet('checkIn')} />
     </Row>
   );
 }

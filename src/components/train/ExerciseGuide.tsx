@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Repeat2Icon } from '@/components/ui/icons';
 import { Row } from '@/components/ui/Row';
-import { applyOpacity, colors, radii } from '@/constants/theme';
 import { getExercise } from '@/domain/training/exerciseFilter';
 import type { ActiveExercise } from '@/types/workout';
 
@@ -20,7 +19,7 @@ interface ExerciseGuideProps {
 }
 
 export function ExerciseGuide({ exercise, onSwap }: ExerciseGuideProps): ReactElement {
-  const { name, cues } = getExercise(exercise.exerciseId);
+  const { name } = getExercise(exercise.exerciseId);
   const previousResult = exercise.previousReps.length > 0 ? ` · last time ${exercise.previousReps.join(', ')}` : '';
 
   return (
@@ -35,30 +34,10 @@ export function ExerciseGuide({ exercise, onSwap }: ExerciseGuideProps): ReactEl
         </Column>
         {onSwap && <Button isCompact variant="secondary" icon={Repeat2Icon} label="Swap" onPress={onSwap} />}
       </Row>
-      <Column gap="sm">
-        {cues.map((cue, index) => (
-          <Row key={cue}>
-            <View aria-hidden style={styles.cueNumber}>
-              <AppText variant="chip" color={colors.strength} maxFontSizeMultiplier={1.2}>
-                {index + 1}
-              </AppText>
-            </View>
-            <AppText color={colors.textOnHero}>{cue}</AppText>
-          </Row>
-        ))}
-      </Column>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   title: { flexGrow: 1, flexBasis: 160 },
-  cueNumber: {
-    width: 26,
-    height: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: applyOpacity(colors.strength),
-  },
 });

@@ -18,7 +18,7 @@ export function RecoveryBanner({ checkIn }: RecoveryBannerProps): ReactElement |
       icon={BedIcon}
       color={colors.sleep}
       title="A recovery day"
-      message={`${cause}, so Today left strength out. Sessions are still open if you feel up to one.`}
+      message={`${cause}, so today’s plan leaves strength out. Sessions are still open if you feel up to one.`}
     />
   );
 }

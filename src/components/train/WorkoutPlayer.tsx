@@ -21,6 +21,8 @@ import type { WorkoutPlayerInputs } from '@/services/training/workout';
 import type { Exercise } from '@/types/exercise';
 import { triggerHaptic } from '@/utils/haptics';
 
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { ExerciseCues } from './ExerciseCues';
 import { ExerciseGuide } from './ExerciseGuide';
 import { RestTimer } from './RestTimer';
 import { SetTracker } from './SetTracker';
@@ -28,6 +30,7 @@ import { SwapSheet } from './SwapSheet';
 
 export function WorkoutPlayer(inputs: WorkoutPlayerInputs): ReactElement {
   const { clock } = useServices();
+  const isShortWindow = useIsShortWindow();
   const { workout, isFinishing, updateWorkout, finishEarly } = useWorkoutPlayer(inputs);
   const [isSwapOpen, setIsSwapOpen] = useState(false);
   const openSwapSheet = usePremiumAction('trainingVariety', () => setIsSwapOpen(true));
@@ -82,7 +85,9 @@ export function WorkoutPlayer(inputs: WorkoutPlayerInputs): ReactElement {
         ) : (
           <>
             <ExerciseGuide exercise={exercise} onSwap={alternatives.length > 0 ? openSwapSheet : undefined} />
+            {!isShortWindow && <ExerciseCues exerciseId={exercise.exerciseId} />}
             <SetTracker exercise={exercise} onChangeReps={(reps) => updateWorkout(setCurrentReps(workout, reps))} />
+            {isShortWindow && <ExerciseCues exerciseId={exercise.exerciseId} />}
           </>
         )}
       </Screen>

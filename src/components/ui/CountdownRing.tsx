@@ -4,6 +4,7 @@ import { CountdownCircleTimer, type ColorHex } from 'react-native-countdown-circ
 
 import { colors } from '@/constants/theme';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { formatCountdown } from '@/utils/dateFormat';
 
 import { AppText } from './AppText';
@@ -20,6 +21,7 @@ interface CountdownRingProps {
 
 export function CountdownRing(props: CountdownRingProps): ReactElement {
   const { durationSeconds, remainingSeconds, isRunning, caption, color } = props;
+  const isShortWindow = useIsShortWindow();
   // The ring counts animation frames, which stop in the background, so it restarts from the clock on foreground.
   const [foregroundCount, setForegroundCount] = useState(0);
   useForegroundEffect(() => setForegroundCount(foregroundCount + 1));
@@ -29,7 +31,7 @@ export function CountdownRing(props: CountdownRingProps): ReactElement {
       <View aria-hidden>
         <CountdownCircleTimer
           key={`${foregroundCount} ${durationSeconds} ${isRunning}`}
-          size={224}
+          size={isShortWindow ? 168 : 224}
           strokeWidth={10}
           duration={durationSeconds}
           initialRemainingTime={remainingSeconds}

@@ -40,7 +40,7 @@ export function ListRow({
   const content = (
     <>
       {!isNarrow && (icon ? <IconTile icon={icon} color={color} /> : leading)}
-      <Column isFlexible>
+      <Column isFlexible style={styles.text}>
         <AppText variant="row" color={titleColor}>
           {title}
         </AppText>
@@ -60,8 +60,12 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
+  // A trailing control that would leave the text narrower than this moves to a second line.
+  text: { minWidth: 72 },
   row: {
     minHeight: 66,
+    flexWrap: 'wrap',
+    alignContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

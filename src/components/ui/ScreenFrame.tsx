@@ -48,5 +48,11 @@ export function ScreenFrame({ header, footer, isDim, children }: ScreenFrameProp
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   column: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
-  footer: { gap: spacing.xs, paddingHorizontal: sizes.screenPadding, paddingTop: spacing.md },
+  footer: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+    gap: spacing.xs,
+    paddingHorizontal: sizes.screenPadding,
+    paddingTop: spacing.md,
+  },
 });

@@ -2,11 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { triggerHaptic } from '@/utils/haptics';
 
 import { AppText } from './AppText';
 import { surfaceStyles } from './surfaceStyles';
 import { Touchable } from './Touchable';
+
+const MIN_WIDTH_FOR_EQUAL_SEGMENTS = 375;
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -30,6 +33,9 @@ export function SegmentedControl<Value>({
   onChange,
   isCompact,
 }: SegmentedControlProps<Value>): ReactElement {
+  // In a narrow layout each segment takes the width of its label, and the row can wrap.
+  const isNarrow = useIsNarrowLayout(MIN_WIDTH_FOR_EQUAL_SEGMENTS);
+
   function handleSelect(selectedValue: Value): void {
     triggerHaptic('selection');
     onChange(selectedValue);
@@ -50,6 +56,7 @@ export function SegmentedControl<Value>({
               surfaceStyles.control,
               styles.segment,
               isCompact && styles.compact,
+              !isNarrow && styles.equalWidth,
               isSelected && surfaceStyles.selected,
             ]}
           >
@@ -77,5 +84,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
   },
+  equalWidth: { flexBasis: 0 },
   compact: { borderRadius: radii.pill, paddingHorizontal: spacing.xs },
 });

@@ -43,9 +43,9 @@ function describeRateChange(isLowered: boolean): string {
 }
 
 function describeFourWeeks(trend: FourWeekTrend): string {
-  if (trend.direction === 'level') return 'Over four weeks your trend has held level.';
+  if (trend.direction === 'level') return 'In the four weeks to Sunday, your trend held level.';
   const direction = trend.changeKg < 0 ? 'down' : 'up';
-  return `Over four weeks your trend is ${direction} ${createWeightPlaceholder(trend.changeKg)}.`;
+  return `In the four weeks to Sunday, your trend went ${direction} ${createWeightPlaceholder(trend.changeKg)}.`;
 }
 
 function describeAdherence({ completedPriorityCount, openedDayCount }: ActivitySummary): string {

@@ -1,13 +1,20 @@
-import type { DateRange } from '@/types/calendar';
-import { STAGES, type Plan, type Stage, type StageTransition } from '@/types/plan';
+import type { DateRange, LocalDate } from '@/types/calendar';
+import { STAGES, type Plan, type Stage, type StageChange, type StageTransition } from '@/types/plan';
 import { countDaysBetween, DAYS_PER_WEEK, shiftDate } from '@/utils/localDate';
 import { clampNumber } from '@/utils/numbers';
+
+const ANNOUNCEMENT_DAYS = 2;
 
 export interface StageTimelineEntry {
   stage: Stage;
   isCurrent: boolean;
   /** The most recent finished period in this stage, or null when there is none. */
   completedRange: DateRange | null;
+}
+
+/** An announcement ends when it is acknowledged, or after it has been shown ANNOUNCEMENT_DAYS or more after the change. */
+export function isAnnouncementDue({ isAcknowledged, dueDate }: StageChange, lastOpenDate: LocalDate | null): boolean {
+  return !isAcknowledged && countDaysBetween(dueDate, lastOpenDate ?? dueDate) < ANNOUNCEMENT_DAYS;
 }
 
 function getStageDayNumber(plan: Plan): number {

@@ -9,9 +9,10 @@ const MAX_DAILY_ROW_COUNT = 92;
 const SAMPLED_POINT_COUNT = 52;
 const MIN_CHART_DAYS = 7;
 const MAX_AXIS_INTERVAL_COUNT = 4;
-const AXIS_STEPS = [0.5, 1, 2, 5, 10, 20, 50, 100];
+const AXIS_STEPS = [1, 2, 5, 10, 20, 50, 100];
 const LARGEST_AXIS_STEP = 200;
 const AXIS_MARGIN = 0.3;
+const MIN_AXIS_SPAN = 3;
 
 const CHART_RANGE_DAYS = { fourWeeks: 28, threeMonths: 91, year: 365, all: Infinity };
 export type ChartRangeName = keyof typeof CHART_RANGE_DAYS;
@@ -53,10 +54,12 @@ export function buildChartRows(points: readonly TrendPoint[], range: DateRange):
   }));
 }
 
-/** Returns round bounds that enclose values with a small margin. */
+/** Returns round bounds that enclose values with a margin. The minimum span keeps scale noise looking small. */
 export function computeAxisBounds(values: readonly number[]): [number, number] {
-  const lowest = Math.min(...values) - AXIS_MARGIN;
-  const highest = Math.max(...values) + AXIS_MARGIN;
+  const valueSpan = Math.max(...values) - Math.min(...values);
+  const margin = Math.max(AXIS_MARGIN, (MIN_AXIS_SPAN - valueSpan) / 2);
+  const lowest = Math.min(...values) - margin;
+  const highest = Math.max(...values) + margin;
   const countIntervals = (step: number): number => Math.ceil(highest / step) - Math.floor(lowest / step);
   const step =
     AXIS_STEPS.find((candidate) => countIntervals(candidate) <= MAX_AXIS_INTERVAL_COUNT) ?? LARGEST_AXIS_STEP;

@@ -3,6 +3,7 @@ import { getPreferences } from '@/db/preferencesRepository';
 import { findLatestStageChange, markStageChangeAcknowledged } from '@/db/stageChangeRepository';
 import { selectVisibleItems } from '@/domain/access';
 import { findSafetyConcern, type SafetyConcern } from '@/domain/safety';
+import { isAnnouncementDue } from '@/domain/stages/stageTimeline';
 import type { CheckInAnswers } from '@/types/checkIn';
 import type { Completion, DayPlan } from '@/types/dayPlan';
 import type { Plan, StageChange } from '@/types/plan';
@@ -54,7 +55,8 @@ export function loadTodayOverview(services: CoreServices): Promise<TodayOverview
       lockedItemCount: dayPlan.items.length - items.length,
       unplannedCompletions: completions.filter((completion) => !visibleIds.includes(completion.actionId)),
       checkIn: inputs.checkIn,
-      unacknowledgedStageChange: stageChange?.isAcknowledged === false ? stageChange : null,
+      unacknowledgedStageChange:
+        stageChange && isAnnouncementDue(stageChange, context.lastOpenDate) ? stageChange : null,
       safetyConcern: findSafetyConcern(points, profile.heightCm, plan.currentDate),
       isBedtimeOfferDismissed: preferences.isBedtimeOfferDismissed,
       isPriorityInProgress: isWalking || (dayPlan.priorityType === 'workout' && workout?.date === dayPlan.date),

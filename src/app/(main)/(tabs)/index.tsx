@@ -30,14 +30,14 @@ export default function TodayScreen(): ReactElement {
         title="Today"
         trailing={<StageBadge plan={plan} />}
       />
-      {unacknowledgedStageChange && <StageChangeCard stageChange={unacknowledgedStageChange} />}
       {checkIn ? <CheckInSummary checkIn={checkIn} cycleEnabled={profile.cycleEnabled} /> : <CheckInPrompt />}
       <PriorityCard dayPlan={dayPlan} isInProgress={today.isPriorityInProgress} />
       {safetyConcern && <SafetyCard concern={safetyConcern} />}
+      {unacknowledgedStageChange && <StageChangeCard stageChange={unacknowledgedStageChange} />}
       <Checklist today={today} />
       {plan.stage === 'plateauReview' && <PlateauSummaryCard />}
-      <MealSection />
       {!today.isBedtimeOfferDismissed && <BedtimeOfferCard sleepSchedule={profile} />}
+      <MealSection />
       <WeekSection today={today} />
     </Screen>
   );
