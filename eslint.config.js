@@ -26,10 +26,15 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      // These rules parse every imported package to check what tsc already checks.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
           pathGroups: [{ pattern: '{@,@test}/**', group: 'internal' }],
           pathGroupsExcludedImportTypes: [],
           alphabetize: { order: 'asc', caseInsensitive: true },
@@ -52,7 +57,7 @@ module.exports = defineConfig([
     files: ['index.tsx', 'src/**'],
     ignores: TEST_FILES,
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': [
         'error',
         {

@@ -6,15 +6,16 @@ import { refreshEntitlement } from '@/services/subscription';
 import { loadTodayOverview } from '@/services/today/todayOverview';
 import { combineDateAndTime } from '@/utils/localTime';
 
-import { buildProfileAnswers, MONDAY } from './builders';
-import { createFakeFileStorage } from './fakes/fakeFileStorage';
-import { createFakeReminderScheduler } from './fakes/fakeReminderScheduler';
 import { createFakeBilling, INITIAL_FAKE_STORE_STATE } from '../dev/fakes/fakeBilling';
 import { createFakeClock } from '../dev/fakes/fakeClock';
 import { createMemorySqlDriver } from '../dev/fakes/memorySqlDriver';
 import { REPLAY_LOCALE } from '../dev/replay/replayInMemory';
 import { replayScenario } from '../dev/replay/replayScenario';
 import type { Scenario } from '../dev/replay/scenario';
+
+import { buildProfileAnswers, MONDAY } from './builders';
+import { createFakeFileStorage } from './fakes/fakeFileStorage';
+import { createFakeReminderScheduler } from './fakes/fakeReminderScheduler';
 
 export const MEAL_SUGGESTION = { suggestion: 'Add a handful of spinach.', reason: 'It makes the plate go further.' };
 const RESIZED_PHOTO_URI = 'file:///cache/resized.jpg';

@@ -7,6 +7,7 @@ import type { Clock } from '@/services/interfaces/clock';
 import { createHttpMealClient } from '@/services/meals/httpMealClient';
 
 import { getMealServerUrl } from '../devSettings';
+
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFileStorage, fetchBlob } from './browserFileStorage';
 import { createBrowserReminderScheduler } from './browserReminderScheduler';

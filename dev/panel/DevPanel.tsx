@@ -11,10 +11,11 @@ import { colors, spacing } from '@/constants/theme';
 
 import { devServices } from '../devServices';
 import { MEAL_SERVER_ADDRESSES, useDevSettings } from '../devSettings';
-import { advanceClock, loadSampleHistory, setSubscription } from './devActions';
-import { SettingSelector } from './SettingSelector';
 import { BILLING_OUTCOMES } from '../fakes/fakeBilling';
 import { SAMPLE_HISTORIES } from '../replay/sampleHistories';
+
+import { advanceClock, loadSampleHistory, setSubscription } from './devActions';
+import { SettingSelector } from './SettingSelector';
 
 const CLOCK_STEP_HOURS = { '+1 hour': 1, '+1 day': 24, '+3 days': 72, '+1 week': 168 };
 

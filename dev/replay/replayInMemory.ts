@@ -1,9 +1,10 @@
 import { createDatabase } from '@/db/database';
 import type { LocaleSettings } from '@/types/preferences';
 
+import { createMemorySqlDriver } from '../fakes/memorySqlDriver';
+
 import { replayScenario, type ReplayedDay } from './replayScenario';
 import type { Scenario } from './scenario';
-import { createMemorySqlDriver } from '../fakes/memorySqlDriver';
 
 export const REPLAY_LOCALE: LocaleSettings = { dateLocale: 'en-GB', uses24HourClock: true, usesImperialUnits: false };
 

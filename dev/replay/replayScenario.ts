@@ -14,8 +14,9 @@ import type { Stage } from '@/types/plan';
 import { toLocalDate } from '@/utils/localDate';
 import { combineDateAndTime } from '@/utils/localTime';
 
-import type { Scenario, ScenarioDay } from './scenario';
 import { createFakeClock } from '../fakes/fakeClock';
+
+import type { Scenario, ScenarioDay } from './scenario';
 
 export interface ReplayedDay {
   date: LocalDate;

@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { getButton, launchAsNewUser, openTab, PREMIUM, pressButton, selectOption, swipeLeft } from '../support/app';
+import { getButton, launchAsNewUser, openTab, pressButton, selectOption, swipeLeft } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { createSampleBackupFile, launchWithBackup } from '../support/sampleBackup';
 

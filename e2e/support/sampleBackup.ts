@@ -1,5 +1,3 @@
-import { getButton, launchApp, PREMIUM, pressButton, TUESDAY_MORNING } from './app';
-import { chooseFile } from './files';
 import { createMemorySqlDriver } from '../../dev/fakes/memorySqlDriver';
 import { REPLAY_LOCALE } from '../../dev/replay/replayInMemory';
 import { replayScenario } from '../../dev/replay/replayScenario';
@@ -7,6 +5,9 @@ import { buildSampleScenario, SAMPLE_HISTORIES } from '../../dev/replay/sampleHi
 import { createDatabase } from '../../src/db/database';
 import { readUserData } from '../../src/db/userDataRepository';
 import { serializeBackup } from '../../src/domain/backup/backupFile';
+
+import { getButton, launchApp, PREMIUM, pressButton, TUESDAY_MORNING } from './app';
+import { chooseFile } from './files';
 
 const LOGGED_EXERCISES = ['chair-squat', 'wall-press-up', 'towel-row', 'wall-hip-hinge', 'standing-march'].map(
   (exerciseId) => ({

@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm';
 
-import { createDatabase } from './database';
 import { createMemorySqlDriver } from '../../dev/fakes/memorySqlDriver';
+
+import { createDatabase } from './database';
 
 const FIRST_MIGRATION = ['create table notes (body text)', "insert into notes values ('first')"];
 

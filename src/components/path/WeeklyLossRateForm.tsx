@@ -38,6 +38,8 @@ export function WeeklyLossRateForm({ overview, onClose }: WeeklyLossRateFormProp
     <SheetContent title="Your pace" onClose={onClose}>
       <AppText>
         {plan.stage === 'adaptation' && 'It starts when adaptation ends. '}
+        {!RATE_NAMES.has(plan.weeklyLossRate) &&
+          `It’s now about ${formatWeight(plan.weeklyTargetKg, profile.units)} a week. `}
         Reviews can ease your pace, and only you can raise it.
       </AppText>
       <Column gap="sm">

@@ -9,6 +9,7 @@ import { WIND_DOWNS } from '@/constants/windDowns';
 import { findWindDownAction, getPlannedWindDownId } from '@/domain/rest/plannedWindDown';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
 import { setCompletion } from '@/services/today/completions';
+import { stopPlayback } from '@/stores/playbackStore';
 import type { DayPlan } from '@/types/dayPlan';
 import type { WindDownId } from '@/types/rest';
 import { navigateBack, navigateToTab } from '@/utils/navigation';
@@ -20,6 +21,11 @@ interface WindDownSessionProps {
   /** Undefined selects the wind-down of dayPlan. */
   windDownId: WindDownId | undefined;
   dayPlan: DayPlan;
+}
+
+function closeWithoutSound(): void {
+  stopPlayback();
+  navigateBack();
 }
 
 export function WindDownSession({ windDownId, dayPlan }: WindDownSessionProps): ReactElement {
@@ -40,7 +46,7 @@ export function WindDownSession({ windDownId, dayPlan }: WindDownSessionProps): 
     <Screen
       isDim
       header={<ScreenHeader dismissal="close" />}
-      footer={<Button variant="secondary" label="Finish in silence" onPress={navigateBack} />}
+      footer={<Button variant="secondary" label="Finish in silence" onPress={closeWithoutSound} />}
     >
       <HeroCard
         scene="winddown"

@@ -64,7 +64,7 @@ export function ReviewDetails({ review, units }: ReviewDetailsProps): ReactEleme
           <ListRow
             icon={STAGE_ICONS[stageChange]}
             title={`${STAGE_LABELS[stageChange]} began`}
-            caption="A new stage on your path"
+            caption="A change of stage on your path"
           />
         </ListCard>
       )}

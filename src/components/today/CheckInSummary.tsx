@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
 import {
   BedIcon,
   ClockIcon,
@@ -13,7 +14,6 @@ import {
   ZapIcon,
 } from '@/components/ui/icons';
 import { Row } from '@/components/ui/Row';
-import { IconButton } from '@/components/ui/IconButton';
 import { colors } from '@/constants/theme';
 import { hasHighEnergy, hasHighHunger, hasLowEnergy, hasPoorSleep } from '@/domain/checkIn';
 import { openSheet } from '@/stores/sheetStore';

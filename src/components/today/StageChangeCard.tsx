@@ -19,7 +19,7 @@ const STAGE_CHANGE_TEXTS: Record<StageChangeCause, { title: string; body: string
   },
   plateauReviewCompleted: {
     title: 'Back to active loss',
-    body: 'Your plateau review is over, and your trend has three clear weeks before it’s looked at again.',
+    body: 'Your plateau review is over. You carry on as before, one priority a day, and your pace is no faster.',
   },
   goalReached: {
     title: 'You’ve reached maintenance',

@@ -9,9 +9,10 @@ import { MS_PER_SECOND } from '@/utils/localTime';
 
 interface HoldTimerProps {
   durationSeconds: number;
+  onStopEarly: (heldSeconds: number) => void;
 }
 
-export function HoldTimer({ durationSeconds }: HoldTimerProps): ReactElement {
+export function HoldTimer({ durationSeconds, onStopEarly }: HoldTimerProps): ReactElement {
   const nowMs = useNow(250).getTime();
   const [deadlineMs, setDeadlineMs] = useState<number | null>(null);
   const hasElapsed = deadlineMs !== null && nowMs >= deadlineMs;
@@ -31,14 +32,19 @@ export function HoldTimer({ durationSeconds }: HoldTimerProps): ReactElement {
       />
     );
   }
-  const countdown = formatCountdown(Math.ceil((deadlineMs - nowMs) / MS_PER_SECOND));
+  const remainingSeconds = Math.ceil((deadlineMs - nowMs) / MS_PER_SECOND);
+
+  function handleStop(): void {
+    setDeadlineMs(null);
+    onStopEarly(durationSeconds - remainingSeconds);
+  }
   return (
     <Button
       isCompact
       variant="light"
       icon={TimerIcon}
-      label={`${countdown} · Stop`}
-      onPress={() => setDeadlineMs(null)}
+      label={`${formatCountdown(remainingSeconds)} · Stop`}
+      onPress={handleStop}
     />
   );
 }

@@ -6,6 +6,7 @@ import { Column } from '@/components/ui/Column';
 import { CountdownRing } from '@/components/ui/CountdownRing';
 import { PlusIcon } from '@/components/ui/icons';
 import { ListCard } from '@/components/ui/ListCard';
+import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { colors, spacing } from '@/constants/theme';
 import { extendRestPeriod, getRemainingRestSeconds, REST_EXTENSION_SECONDS } from '@/domain/training/activeWorkout';
@@ -44,13 +45,16 @@ export function RestTimer({ restPeriod, nextExercise, onChange }: RestTimerProps
           caption="of rest"
           color={colors.strength}
         />
-        <Button
-          isCompact
-          variant="secondary"
-          icon={PlusIcon}
-          label={`${REST_EXTENSION_SECONDS} more seconds`}
-          onPress={() => onChange(extendRestPeriod(restPeriod))}
-        />
+        <Row isWrapping style={styles.buttons}>
+          <Button
+            isCompact
+            variant="secondary"
+            icon={PlusIcon}
+            label={`${REST_EXTENSION_SECONDS} seconds`}
+            onPress={() => onChange(extendRestPeriod(restPeriod))}
+          />
+          <Button isCompact variant="light" label="Skip rest" onPress={() => onChange(null)} />
+        </Row>
       </Column>
       <Section title="Up next">
         <ListCard>
@@ -65,5 +69,6 @@ export function RestTimer({ restPeriod, nextExercise, onChange }: RestTimerProps
 }
 
 const styles = StyleSheet.create({
+  buttons: { justifyContent: 'center' },
   timer: { flexGrow: 1, paddingVertical: spacing.sm },
 });

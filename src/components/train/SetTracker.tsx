@@ -54,7 +54,12 @@ export function SetTracker({ exercise, onChangeReps }: SetTrackerProps): ReactEl
           onChange={onChangeReps}
         />
       </Row>
-      {measure === 'seconds' && <HoldTimer durationSeconds={exercise.reps} />}
+      {measure === 'seconds' && (
+        <HoldTimer
+          durationSeconds={exercise.reps}
+          onStopEarly={(heldSeconds) => onChangeReps(Math.max(heldSeconds, LIMITS.seconds.min))}
+        />
+      )}
     </Card>
   );
 }

@@ -14,6 +14,7 @@ import {
   swapExercise,
 } from '@/domain/training/activeWorkout';
 import { listAlternatives } from '@/domain/training/exerciseFilter';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { usePremiumAction } from '@/hooks/usePremiumAction';
 import { useWorkoutPlayer } from '@/hooks/useWorkoutPlayer';
@@ -21,7 +22,6 @@ import type { WorkoutPlayerInputs } from '@/services/training/workout';
 import type { Exercise } from '@/types/exercise';
 import { triggerHaptic } from '@/utils/haptics';
 
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { ExerciseCues } from './ExerciseCues';
 import { ExerciseGuide } from './ExerciseGuide';
 import { RestTimer } from './RestTimer';
@@ -52,11 +52,7 @@ export function WorkoutPlayer(inputs: WorkoutPlayerInputs): ReactElement {
 
   const footer = (
     <>
-      {restPeriod ? (
-        <Button variant="light" label="Skip rest" onPress={() => updateWorkout({ ...workout, restPeriod: null })} />
-      ) : (
-        <Button label="Finish set" isBusy={isFinishing} onPress={handleFinishSet} />
-      )}
+      {!restPeriod && <Button label="Finish set" isBusy={isFinishing} onPress={handleFinishSet} />}
       <Row gap="xs" isSpread isWrapping>
         <TextButton label="Skip this exercise" onPress={() => updateWorkout(advanceExercise(workout))} />
         <TextButton label="Finish early" onPress={finishEarly} />

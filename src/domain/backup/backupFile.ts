@@ -5,6 +5,7 @@ import { timestampSchema } from '@/types/schemas';
 import type { UserData } from '@/types/userData';
 
 import { ValidationError } from '../validation';
+
 import { userDataSchema } from './userDataSchema';
 
 const BACKUP_FORMAT = 'evenday-backup';

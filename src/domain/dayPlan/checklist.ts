@@ -3,6 +3,7 @@ import type { PlannedItem } from '@/types/dayPlan';
 import { narrowByPreferences } from '@/utils/collections';
 
 import { hasHighEnergy } from '../checkIn';
+
 import {
   createSituationPredicate,
   findLeastRecentlyUsed,

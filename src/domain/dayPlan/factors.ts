@@ -4,6 +4,7 @@ import type { PlanFactor } from '@/types/dayPlan';
 import { formatCount } from '@/utils/text';
 
 import { hasLowEnergy, hasShortSleep } from '../checkIn';
+
 import type { DayContext } from './dayContext';
 
 const SITUATION_FACTORS: Partial<Record<Situation, PlanFactor>> = {
@@ -12,7 +13,7 @@ const SITUATION_FACTORS: Partial<Record<Situation, PlanFactor>> = {
   poorSleep: { kind: 'sleep', input: 'Restless sleep', effect: 'Favours a wind-down, where there’s room' },
   travel: { kind: 'schedule', input: 'A travel day', effect: 'Nothing that needs your kitchen or equipment' },
   period: { kind: 'cycle', input: 'Your period', effect: 'Gentler movement, for comfort' },
-  premenstrual: { kind: 'cycle', input: 'Your period is due soon', effect: 'Favours filling snacks' },
+  premenstrual: { kind: 'cycle', input: 'Your period may be due soon', effect: 'Favours filling snacks' },
   rapidLoss: { kind: 'trend', input: 'A quickly falling trend', effect: 'Favours eating enough' },
   levelTrend: { kind: 'trend', input: 'Your four-week trend', effect: 'Favours portions and walking' },
 };

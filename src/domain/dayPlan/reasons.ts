@@ -7,6 +7,7 @@ import { formatWeekday } from '@/utils/dateFormat';
 import { hashText } from '@/utils/hash';
 
 import { hasLowEnergy, hasShortSleep } from '../checkIn';
+
 import { findSuitedSituation, PERSISTENT_SITUATIONS, TEMPORARY_SITUATIONS } from './actionSelection';
 import type { DayContext, PlannedSession } from './dayContext';
 import { getPrioritySize } from './prioritySize';
@@ -17,7 +18,7 @@ const SITUATION_CAUSES: Partial<Record<Situation, string>> = {
   travel: 'You’re travelling today',
   rapidLoss: 'Your trend is falling quickly',
   period: 'You’re on your period',
-  premenstrual: 'Your period is due soon',
+  premenstrual: 'Hunger can rise in the days before your period',
   levelTrend: 'Your trend hasn’t been falling lately',
   nightShift: 'Your day runs through the night',
   eveningHunger: 'You mentioned evening hunger',
@@ -88,7 +89,9 @@ export function explainRecovery(action: DailyAction, context: DayContext): strin
 }
 
 export function explainHunger(action: DailyAction, context: DayContext): string {
-  return `You’re hungrier than usual today, and ${getBenefit(action, context)}${describeBodyPattern(action, context)}.`;
+  const bodyPatternClause = describeBodyPattern(action, context);
+  const effect = bodyPatternClause ? `so food comes first${bodyPatternClause}` : `and ${getBenefit(action, context)}`;
+  return `You’re hungrier than usual today, ${effect}.`;
 }
 
 export function explainWorkout(session: PlannedSession, { date, stage, situations, isBusy }: DayContext): string {

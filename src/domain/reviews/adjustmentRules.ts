@@ -6,11 +6,12 @@ import { getCyclicElement } from '@/utils/collections';
 import { formatCount } from '@/utils/text';
 import { createWeightPlaceholder } from '@/utils/units';
 
+import type { SafetyConcern } from '../safety';
+import type { FourWeekTrend } from '../trend/trendDirection';
+
 import { hasHighAverageHunger, hasLowAdherence, hasLowAverageEnergy, hasShortAverageSleep } from './activitySummary';
 import type { PlateauChange } from './plateauChange';
 import { getStageFocusId } from './weeklyFocus';
-import type { SafetyConcern } from '../safety';
-import type { FourWeekTrend } from '../trend/trendDirection';
 
 const SLOW_LOSS_TARGET_SHARE = 0.5;
 const BEHAVIOUR_FOCUS_IDS: readonly WeeklyFocusId[] = ['vegetables', 'walking', 'portions', 'snacksAndDrinks'];
@@ -119,7 +120,7 @@ function adjustForLowCapacity({ summary, trainingDaysPerWeek }: AdjustmentInputs
   return {
     kind: 'reducedWeek',
     weeklyFocusId: 'smallSteps',
-    headline: isTired ? 'A tiring week' : 'A full week',
+    headline: isTired ? 'A tiring week' : 'A week with little room',
     explanation: `${cause} This week the plan asks less: smaller actions${trainingDaysPerWeek > 1 ? ' and one session fewer' : ''}.`,
   };
 }

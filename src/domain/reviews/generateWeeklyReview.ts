@@ -1,6 +1,7 @@
 import { WEEKLY_FOCUSES } from '@/constants/weeklyFocuses';
 import type { DateRange, LocalDate } from '@/types/calendar';
 import type { Stage } from '@/types/plan';
+import type { Profile } from '@/types/profile';
 import type { WeeklyReview } from '@/types/review';
 import type { TrendPoint } from '@/types/weight';
 import { DAYS_PER_WEEK, getWeekRange, getWeekStart, isDateInRange, shiftDate } from '@/utils/localDate';
@@ -8,11 +9,11 @@ import { DAYS_PER_WEEK, getWeekRange, getWeekStart, isDateInRange, shiftDate } f
 import type { Access } from '../access';
 import { findSafetyConcern } from '../safety';
 import { isAboveMaintenanceRange } from '../stages/maintenance';
-import type { Profile } from '@/types/profile';
-import { selectAdjustment, type AdjustmentInputs } from './adjustmentRules';
 import { getEffectiveRate, lowerWeeklyLossRate, MIN_WEEKLY_LOSS_RATE } from '../stages/weeklyTarget';
 import { computeFourWeekTrend } from '../trend/trendDirection';
 import { getTrendOnDate } from '../trend/weightTrend';
+
+import { selectAdjustment, type AdjustmentInputs } from './adjustmentRules';
 
 export const MIN_REVIEW_ENTRY_COUNT = 3;
 

@@ -1,8 +1,9 @@
 import { PROPERTY_SEED } from '@test/arbitraries';
 import { buildDailyTrend, buildTrend, getDate, MONDAY } from '@test/builders';
 
-import { isPlateau } from './plateau';
 import { simulatePlateauDays } from '../../../dev/simulation/plateauSimulation';
+
+import { isPlateau } from './plateau';
 
 it('finds a plateau after 21 level days of active loss', () => {
   expect(

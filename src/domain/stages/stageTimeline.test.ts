@@ -10,6 +10,19 @@ it('gives a finished stage the dates up to the day before its end', () => {
   expect(adaptation.completedRange).toEqual({ startDate: MONDAY, endDate: getDate(13) });
 });
 
+it('dates active loss from its start before a plateau review', () => {
+  const transitions = [
+    STAGE_CHANGE,
+    { fromStage: 'activeLoss', toStage: 'plateauReview', cause: 'plateauDetected', dueDate: getDate(35) },
+    { fromStage: 'plateauReview', toStage: 'activeLoss', cause: 'plateauReviewCompleted', dueDate: getDate(42) },
+    { fromStage: 'activeLoss', toStage: 'maintenance', cause: 'goalReached', dueDate: getDate(90) },
+  ];
+
+  const [, activeLoss] = buildStageTimeline(buildPlan({ stage: 'maintenance' }), transitions);
+
+  expect(activeLoss.completedRange).toEqual({ startDate: getDate(14), endDate: getDate(89) });
+});
+
 it('announces a change that came due during an absence', () => {
   expect(isAnnouncementDue(STAGE_CHANGE, getDate(3))).toBe(true);
 });

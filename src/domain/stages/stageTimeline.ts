@@ -35,7 +35,11 @@ function findCompletedRange(stage: Stage, plan: Plan, transitions: readonly Stag
   const exitIndex = transitions.findLastIndex((transition) => transition.fromStage === stage);
   const exitDate = transitions[exitIndex]?.dueDate;
   if (exitDate === undefined) return null;
-  const startDate = transitions[exitIndex - 1]?.dueDate ?? plan.startDate;
+  // A plateau review interrupts active loss without starting a new period of it.
+  const entryTransition = transitions
+    .slice(0, exitIndex)
+    .findLast(({ toStage, cause }) => toStage === stage && cause !== 'plateauReviewCompleted');
+  const startDate = entryTransition?.dueDate ?? plan.startDate;
   return { startDate, endDate: exitDate > startDate ? shiftDate(exitDate, -1) : startDate };
 }
 

@@ -11,6 +11,7 @@ import { getCyclicElement, narrowByPreferences } from '@/utils/collections';
 import { computeSum } from '@/utils/numbers';
 
 import type { Access } from '../access';
+
 import { getExercise, getTrainingPreferences, isExerciseAllowed, type TrainingPreferences } from './exerciseFilter';
 import { getRepTarget } from './progression';
 

@@ -5,9 +5,10 @@ import { createOnboardedServices, createTestServices, MEAL_SUGGESTION } from '@t
 
 import { loadMealPage, saveMeal } from '../meals/mealHistory';
 import { loadAccess } from '../subscription';
+import { loadTodayOverview } from '../today/todayOverview';
+
 import { pickBackup, restoreBackup, shareBackup } from './backup';
 import { eraseAllData } from './eraseAllData';
-import { loadTodayOverview } from '../today/todayOverview';
 
 // A file of the released format version 1, with rows in every table. It stays unchanged.
 const VERSION_1_JSON = readFileSync('test/fixtures/backup-version-1.json', 'utf8');

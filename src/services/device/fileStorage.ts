@@ -2,8 +2,9 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { ensurePrivateDirectory } from './privateDirectory';
 import type { FileStorage } from '../interfaces/fileStorage';
+
+import { ensurePrivateDirectory } from './privateDirectory';
 
 const PHOTO_DIRECTORY_NAME = 'meals';
 const SHARE_DIRECTORY_NAME = 'SharedFiles';

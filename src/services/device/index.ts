@@ -3,6 +3,9 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { createDatabase } from '@/db/database';
 
 import type { Services } from '../interfaces';
+import type { Clock } from '../interfaces/clock';
+import { createHttpMealClient } from '../meals/httpMealClient';
+
 import { createAudioService } from './audioService';
 import { fileStorage } from './fileStorage';
 import { getLocaleSettings } from './localeSettings';
@@ -12,8 +15,6 @@ import { sqliteDriver } from './sqliteDriver';
 import { createStoreBilling } from './storeBilling';
 import { SystemDateTimePicker } from './SystemDateTimePicker';
 import { createSystemSettings } from './systemSettings';
-import type { Clock } from '../interfaces/clock';
-import { createHttpMealClient } from '../meals/httpMealClient';
 
 function getApiUrl(): string {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;

@@ -1,6 +1,7 @@
-import { createStoreBilling } from './storeBilling';
 import { createFakeClock } from '../../../dev/fakes/fakeClock';
 import { storeBillingModule } from '../../../modules/store-billing';
+
+import { createStoreBilling } from './storeBilling';
 
 jest.mock('../../../modules/store-billing', () => ({
   storeBillingModule: {

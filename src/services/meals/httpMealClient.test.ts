@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import { createHttpMealClient } from './httpMealClient';
 import { createMealStubServer } from '../../../dev/mealStub/stubServer';
+
+import { createHttpMealClient } from './httpMealClient';
 
 let server;
 

@@ -12,8 +12,9 @@ import { applyTransition, listDueTransitions, type PlanEvent } from '@/domain/st
 import { isWeeklyTargetDue, recomputeWeeklyTarget } from '@/domain/stages/weeklyTarget';
 
 import type { CoreServices } from '../interfaces';
-import type { PlanContext } from './planContext';
 import { ensureWeeklyReview } from '../reviews/ensureWeeklyReview';
+
+import type { PlanContext } from './planContext';
 
 // The longest rule looks back 42 days from the last weigh-in, and there is at most one point per day.
 const RECENT_POINT_COUNT = 60;

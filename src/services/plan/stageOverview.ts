@@ -9,9 +9,10 @@ import type { Plan } from '@/types/plan';
 import type { Profile } from '@/types/profile';
 
 import type { CoreServices } from '../interfaces';
-import { runWithPlan } from './advancePlan';
 import { loadPlateauSummary } from '../reviews/summaries';
 import { loadTrainingContext } from '../training/trainingContext';
+
+import { runWithPlan } from './advancePlan';
 
 export interface StageOverview {
   profile: Profile;

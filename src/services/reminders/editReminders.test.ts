@@ -8,10 +8,11 @@ import { PROPERTY_SEED, timeArbitrary } from '@test/arbitraries';
 import { buildProfile, buildProfileAnswers } from '@test/builders';
 import { createOnboardedServices } from '@test/testServices';
 
+import { updateProfile } from '../profile/updateProfile';
+
 import { removeReminder, saveReminder, setReminderEnabled, setRemindersPaused } from './editReminders';
 import { reconcileReminders } from './reconcileReminders';
 import { loadReminderOverview } from './reminderOverview';
-import { updateProfile } from '../profile/updateProfile';
 
 function buildDraft({ id = 'id', kind = 'daily', ...overrides } = {}) {
   return { ...createReminderDraft(id, kind, buildProfile()), ...overrides };

@@ -6,6 +6,7 @@ import { assertValid, ValidationError } from '@/domain/validation';
 import type { Reminder, ReminderDraft } from '@/types/reminder';
 
 import type { Services } from '../interfaces';
+
 import { reconcileReminders } from './reconcileReminders';
 
 /** Rolls the edit back when it would exceed the trigger limit. */

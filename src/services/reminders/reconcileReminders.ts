@@ -6,8 +6,9 @@ import type { Reminder } from '@/types/reminder';
 import { createSerialQueue } from '@/utils/serialQueue';
 
 import type { Services } from '../interfaces';
-import { loadReminderOverview } from './reminderOverview';
 import type { ReminderScheduler } from '../interfaces/reminderScheduler';
+
+import { loadReminderOverview } from './reminderOverview';
 
 const enqueueReconciliation = createSerialQueue();
 

@@ -1,11 +1,12 @@
 import { buildCheckIn, buildDays, buildScenario, getDate, MONDAY } from '@test/builders';
 import { createServicesWithHistory } from '@test/testServices';
 
-import { loadReviewPage } from './loadReviews';
 import { purchaseSubscription } from '../subscription';
 import { loadTodayOverview } from '../today/todayOverview';
 import { loadWeightEntryPage } from '../weight/progressOverview';
 import { recordWeight } from '../weight/recordWeight';
+
+import { loadReviewPage } from './loadReviews';
 
 /** Replays one week and the following Monday. */
 function replayFirstWeek(day, options = {}) {

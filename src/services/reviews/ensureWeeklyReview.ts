@@ -9,16 +9,17 @@ import {
   type WeeklyReviewInputs,
 } from '@/domain/reviews/generateWeeklyReview';
 import { selectPlateauChange } from '@/domain/reviews/plateauChange';
+import { findActiveReview } from '@/domain/reviews/weeklyFocus';
 import {
   findEndedPlateauStart,
   hasLeftMaintenanceRecently,
   listWeekTransitions,
 } from '@/domain/reviews/weekTransitions';
-import { findActiveReview } from '@/domain/reviews/weeklyFocus';
 import type { LocalDate } from '@/types/calendar';
 import { getNextMonday, getWeekRange, getWeekStart } from '@/utils/localDate';
 
 import type { PlanContext } from '../plan/planContext';
+
 import { loadActivitySummary, loadPlateauSummary } from './summaries';
 
 export async function countMissingReviewEntries(tx: Transaction): Promise<number> {

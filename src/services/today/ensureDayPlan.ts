@@ -5,8 +5,9 @@ import type { DayPlanInputs } from '@/domain/dayPlan/dayContext';
 import { generateDayPlan, hashDayPlanInputs } from '@/domain/dayPlan/generateDayPlan';
 import type { Completion, StoredDayPlan } from '@/types/dayPlan';
 
-import { getHistoryRange, loadDayPlanInputs } from './dayPlanInputs';
 import type { PlanContext } from '../plan/planContext';
+
+import { getHistoryRange, loadDayPlanInputs } from './dayPlanInputs';
 
 export interface EnsuredDayPlan {
   inputs: DayPlanInputs;

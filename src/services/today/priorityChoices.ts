@@ -1,6 +1,7 @@
 import { deletePriorityChoice, insertPriorityChoice } from '@/db/priorityChoiceRepository';
 
 import type { CoreServices } from '../interfaces';
+
 import type { PlannedActionKey } from './completions';
 
 // A choice changes the plan's inputsHash, so the next loadTodayOverview regenerates the plan.

@@ -4,11 +4,12 @@ import { checkInArbitrary, PROPERTY_SEED } from '@test/arbitraries';
 import { buildCheckIn, buildDays, buildScenario, getDate, MONDAY } from '@test/builders';
 import { createOnboardedServices, createServicesWithHistory } from '@test/testServices';
 
+import { replayInMemory } from '../../../dev/replay/replayInMemory';
+import { recordWeight } from '../weight/recordWeight';
+
 import { setCompletion } from './completions';
 import { saveCheckIn } from './saveCheckIn';
 import { loadTodayOverview } from './todayOverview';
-import { replayInMemory } from '../../../dev/replay/replayInMemory';
-import { recordWeight } from '../weight/recordWeight';
 
 function listCompletedIds({ dayPlan, unplannedCompletions }) {
   return [

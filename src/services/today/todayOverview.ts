@@ -10,8 +10,9 @@ import type { Plan, StageChange } from '@/types/plan';
 import type { Profile } from '@/types/profile';
 
 import type { CoreServices } from '../interfaces';
-import { ensureDayPlan } from './ensureDayPlan';
 import { runWithPlan } from '../plan/advancePlan';
+
+import { ensureDayPlan } from './ensureDayPlan';
 
 export interface TodayOverview {
   profile: Profile;

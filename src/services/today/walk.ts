@@ -3,6 +3,7 @@ import { findDayPlan } from '@/db/dayPlanRepository';
 import type { ActiveWalk } from '@/types/timer';
 
 import type { CoreServices } from '../interfaces';
+
 import { completePlannedAction, type PlannedActionKey } from './completions';
 
 export interface WalkOverview {

@@ -1,8 +1,8 @@
-import { SHORT_SESSION_TITLE } from '@/domain/dayPlan/planTask';
 import type { Transaction } from '@/db/database';
 import { findDayPlan } from '@/db/dayPlanRepository';
 import { findWorkoutLog, listLatestWorkoutLogs } from '@/db/workoutLogRepository';
 import type { Access } from '@/domain/access';
+import { SHORT_SESSION_TITLE } from '@/domain/dayPlan/planTask';
 import { buildSession, getSessionModifiers, USUAL_SESSION_MODIFIERS } from '@/domain/training/buildSession';
 import { findNextSession, type ScheduledSession } from '@/domain/training/weekSchedule';
 import type { LocalDate } from '@/types/calendar';
@@ -11,10 +11,11 @@ import type { ActiveWorkout, Session, SessionModifiers, WorkoutLog } from '@/typ
 
 import type { CoreServices } from '../interfaces';
 import { PAGE_ROW_COUNT } from '../pagination';
-import { loadTrainingContext } from './trainingContext';
-import { resolveActiveWorkout } from './workout';
 import { runWithPlan } from '../plan/advancePlan';
 import type { PlanContext } from '../plan/planContext';
+
+import { loadTrainingContext } from './trainingContext';
+import { resolveActiveWorkout } from './workout';
 
 export interface WeekSession extends ScheduledSession {
   session: Session;

@@ -1,9 +1,9 @@
 import { listCheckIns } from '@/db/checkInRepository';
 import { listCompletions } from '@/db/completionRepository';
-import { WORKOUT_ACTION_ID } from '@/domain/dayPlan/planTask';
 import type { Transaction } from '@/db/database';
 import { listLatestWorkoutLogs } from '@/db/workoutLogRepository';
 import { isRecoveryDay } from '@/domain/checkIn';
+import { WORKOUT_ACTION_ID } from '@/domain/dayPlan/planTask';
 import type { SessionInputs } from '@/domain/training/buildSession';
 import { scheduleWeekSessions, type ScheduledSession } from '@/domain/training/weekSchedule';
 import type { CheckIn } from '@/types/checkIn';

@@ -10,8 +10,9 @@ import type { ActiveWorkout, WorkoutLog } from '@/types/workout';
 import { shiftDate } from '@/utils/localDate';
 
 import type { CoreServices } from '../interfaces';
-import { RECENT_LOG_COUNT } from './trainingContext';
 import { completePlannedAction } from '../today/completions';
+
+import { RECENT_LOG_COUNT } from './trainingContext';
 
 export interface WorkoutPlayerInputs {
   storedWorkout: ActiveWorkout;

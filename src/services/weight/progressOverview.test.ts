@@ -4,9 +4,10 @@ import { computeAxisBounds } from '@/domain/trend/weightChart';
 import { buildCheckIn, getDate, MONDAY } from '@test/builders';
 import { createOnboardedServices } from '@test/testServices';
 
+import { saveCheckIn } from '../today/saveCheckIn';
+
 import { loadWeightChart, loadWeightEntryPage } from './progressOverview';
 import { refreshTrend } from './refreshTrend';
-import { saveCheckIn } from '../today/saveCheckIn';
 
 const TEN_YEARS_OF_ENTRIES = Array.from({ length: 3650 }, (_, index) => [-1 - index, 71 + index / 400]);
 

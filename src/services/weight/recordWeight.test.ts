@@ -2,6 +2,7 @@ import { getDate } from '@test/builders';
 import { createOnboardedServices } from '@test/testServices';
 
 import { loadProfile } from '../profile/loadProfile';
+
 import { loadWeightEntryPage } from './progressOverview';
 import { recordWeight, removeWeightEntry, restoreWeightEntry } from './recordWeight';
 

@@ -11,10 +11,11 @@ import type { DatedWeight, TrendPoint, WeightEntry } from '@/types/weight';
 import { shiftDate, toLocalDate } from '@/utils/localDate';
 
 import type { CoreServices } from '../interfaces';
-import { refreshTrend } from './refreshTrend';
 import { advancePlan, runWithPlan } from '../plan/advancePlan';
 import { loadCycleStatus } from '../plan/cycleStatus';
 import { completePlannedAction } from '../today/completions';
+
+import { refreshTrend } from './refreshTrend';
 
 export interface WeightSubmission extends DatedWeight {
   /** Set when an existing entry is edited. */
