@@ -26,7 +26,6 @@ export function BedtimeOfferCard({ sleepSchedule }: BedtimeOfferCardProps): Reac
 
   return (
     <Section title="Reminders">
-      {' '}
       <IllustratedCard
         scene="winddown"
         label="Optional"

@@ -18,7 +18,7 @@ const SITUATION_CAUSES: Partial<Record<Situation, string>> = {
   travel: 'You’re travelling today',
   rapidLoss: 'Your trend is falling quickly',
   period: 'You’re on your period',
-  premenstrual: 'Hunger can rise in the days before your period',
+  premenstrual: 'Appetite can rise before your period',
   levelTrend: 'Your trend hasn’t been falling lately',
   nightShift: 'Your day runs through the night',
   eveningHunger: 'You mentioned evening hunger',
