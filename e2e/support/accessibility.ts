@@ -15,7 +15,8 @@ function listSmallTargets(page: Page) {
     .evaluateAll(
       (controls: HTMLElement[], minSize) =>
         controls
-          .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
+          // A virtualised list can remove a row between the query and this measurement.
+          .filter((control) => control.isConnected && Math.min(control.offsetWidth, control.offsetHeight) < minSize)
           .map((control) => `target size: ${control.ariaLabel ?? control.textContent}`),
       MIN_TARGET_SIZE,
     );
