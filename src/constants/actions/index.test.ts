@@ -3,6 +3,7 @@ import { BODY_PATTERNS } from '@/types/profile';
 import type { WindDownId } from '@/types/rest';
 
 import { WEEKLY_FOCUSES } from '../weeklyFocuses';
+
 import { DAILY_ACTIONS } from './index';
 
 const WIND_DOWN_DURATION_MINUTES: Record<WindDownId, number> = {
