@@ -57,6 +57,13 @@ module.exports = defineConfig([
     files: ['index.tsx', 'src/**'],
     ignores: TEST_FILES,
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "JSXElement[openingElement.name.name!='AppText'] > JSXExpressionContainer > Literal",
+          message: 'React Native cannot render a string outside a text component.',
+        },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': [
         'error',
