@@ -1,3 +1,4 @@
+import { NotOnboardedError } from '@/domain/notOnboardedError';
 import type { Plan } from '@/types/plan';
 
 import type { Transaction } from './database';
@@ -8,7 +9,7 @@ const selectPlans = defineSelect((tx) => tx.select().from(plans));
 
 export async function getPlan(tx: Transaction): Promise<Plan> {
   const plan = await selectFirstRow(selectPlans(tx));
-  if (!plan) throw new Error('The plans table is empty; onboarding has not been completed');
+  if (!plan) throw new NotOnboardedError('plans');
   return plan;
 }
 

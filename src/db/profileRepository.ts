@@ -1,3 +1,4 @@
+import { NotOnboardedError } from '@/domain/notOnboardedError';
 import type { Profile } from '@/types/profile';
 
 import type { Transaction } from './database';
@@ -12,7 +13,7 @@ export function findProfile(tx: Transaction): Promise<Profile | null> {
 
 export async function getProfile(tx: Transaction): Promise<Profile> {
   const profile = await findProfile(tx);
-  if (!profile) throw new Error('The profiles table is empty; onboarding has not been completed');
+  if (!profile) throw new NotOnboardedError('profiles');
   return profile;
 }
 

@@ -1,5 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
+import { NotOnboardedError } from '@/domain/notOnboardedError';
+
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: { isVisible: () => boolean };
@@ -21,7 +23,8 @@ export function createQueryClient(): QueryClient {
         staleTime: CLOCK_REFETCH_INTERVAL_MS,
         // A screen that opens again reads the database again, so it never starts from outdated values.
         gcTime: 0,
-        throwOnError: (_error, query) => query.state.data === undefined,
+        // A screen that first loads during an erase stays blank until the root layout replaces it with onboarding.
+        throwOnError: (error, query) => query.state.data === undefined && !(error instanceof NotOnboardedError),
       },
       mutations: { networkMode: 'always', gcTime: 0 },
     },

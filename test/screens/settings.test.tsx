@@ -31,6 +31,20 @@ it('acceptance check 12: erasing all data returns to onboarding with empty lists
   expect((await loadReminderOverview(services)).reminders).toEqual([]);
 });
 
+it('returns to onboarding when a tab first loads during an erase', async () => {
+  const services = await createOnboardedServices();
+  let finishErase;
+  services.reminderScheduler.dismissDeliveredNotifications = () => new Promise((resolve) => (finishErase = resolve));
+  await renderApp(services, '/settings');
+  await pressButton('Erase all data');
+  await pressButton('Erase everything');
+
+  await selectTab('Train');
+  finishErase();
+
+  expect(await screen.findByText('Set up my plan')).toBeVisible();
+});
+
 it('leaves no file, notification or sound after an erase', async () => {
   const { fileStorage, reminderScheduler, audioLoop } = await eraseExistingData();
 
