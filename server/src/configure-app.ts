@@ -11,6 +11,8 @@ export function configureApp(app: NestExpressApplication): void {
 
   // Express derives request.ip, the key of the rate limit, from X-Forwarded-For across this many hops.
   app.set('trust proxy', config.get('TRUSTED_PROXY_COUNT', { infer: true }));
+  // Node stops enforcing requestTimeout once the server closes, so a stalled upload would block shutdown indefinitely.
+  app.getHttpServer().setTimeout(config.get('SOCKET_TIMEOUT_SECONDS', { infer: true }) * 1000);
   app.use(helmet());
   app.enableCors({ origin: getAllowedOrigins(nodeEnv, config.get('CORS_ORIGINS', { infer: true })) });
 }

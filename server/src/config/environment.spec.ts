@@ -33,6 +33,7 @@ describe('parseEnvironment', () => {
     ['CORS_ORIGINS', '*'],
     ['CORS_ORIGINS', 'https://example.com/path'],
     ['TRUSTED_PROXY_COUNT', 'true'],
+    ['SOCKET_TIMEOUT_SECONDS', '0'],
     ['RATE_LIMIT_REQUEST_COUNT', '0'],
     ['RATE_LIMIT_WINDOW_SECONDS', '-1'],
     ['INFERENCE_WORKER_COUNT', '1.5'],

@@ -21,6 +21,7 @@ const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
   CORS_ORIGINS: originListSchema.default([]),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  SOCKET_TIMEOUT_SECONDS: z.coerce.number().int().min(1).default(20),
   RATE_LIMIT_REQUEST_COUNT: z.coerce.number().int().min(1).default(30),
   RATE_LIMIT_WINDOW_SECONDS: z.coerce.number().int().min(1).default(60),
   INFERENCE_WORKER_COUNT: z.coerce.number().int().min(1).default(2),

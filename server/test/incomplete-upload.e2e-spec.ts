@@ -1,12 +1,12 @@
 import { once } from 'node:events';
-import { request } from 'node:http';
+import { type ClientRequest, request } from 'node:http';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createAnalysisRequest } from './support/requests.js';
 import { startTestApp } from './support/test-app.js';
 
-/** Starts an upload and closes the connection once the server has begun to read the body. */
-async function abortUpload(app: NestExpressApplication): Promise<void> {
+/** Sends the first line of a multipart body and resolves once the server has begun to read it. */
+async function startUpload(app: NestExpressApplication): Promise<ClientRequest> {
   const clientRequest = request(`${await app.getUrl()}/meal-analysis`, {
     method: 'POST',
     headers: { 'Content-Type': 'multipart/form-data; boundary=x' },
@@ -16,20 +16,30 @@ async function abortUpload(app: NestExpressApplication): Promise<void> {
   });
   clientRequest.write('--x\r\n');
   await bodyReadEvent;
-  await once(clientRequest.destroy(), 'error');
+  return clientRequest;
 }
 
-describe('aborted upload', () => {
-  it('is not logged as a server error', async () => {
+describe('incomplete upload', () => {
+  it('is not logged as a server error when the client aborts it', async () => {
     const app = await startTestApp();
     onTestFinished(() => app.close());
     const writeLog = vi.fn<() => void>();
     app.useLogger({ log: writeLog, error: writeLog, warn: writeLog });
+    const clientRequest = await startUpload(app);
 
-    await abortUpload(app);
+    await once(clientRequest.destroy(), 'error');
     // The server handles the closed connection before it answers a later request.
     await createAnalysisRequest(app);
 
     expect(writeLog).not.toHaveBeenCalled();
+  });
+
+  it('is disconnected after SOCKET_TIMEOUT_SECONDS, so that shutdown completes', async () => {
+    const app = await startTestApp({ SOCKET_TIMEOUT_SECONDS: 1 });
+    const errorEvent = once(await startUpload(app), 'error');
+
+    await app.close();
+
+    expect(await errorEvent).toMatchObject([{ code: 'ECONNRESET' }]);
   });
 });
