@@ -35,6 +35,14 @@ describe('database outage', () => {
     expect(response.status).toBe(503);
   });
 
+  it('omits the database name from GET /health', async () => {
+    const databaseName = new URL(database.url).pathname.slice(1);
+
+    const response = await request(app.getHttpServer()).get('/health');
+
+    expect(response.text).not.toContain(databaseName);
+  });
+
   it('recovers without a restart', async () => {
     await postPhoto(app, photo).expect(503);
     await database.endOutage();
