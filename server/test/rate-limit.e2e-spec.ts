@@ -14,13 +14,21 @@ async function startRateLimitedApp(trustedProxyCount: number): Promise<NestExpre
 }
 
 describe('rate limit', () => {
-  it('returns 429 with Retry-After above RATE_LIMIT_REQUEST_COUNT', async () => {
+  it('returns 429 above RATE_LIMIT_REQUEST_COUNT', async () => {
     const app = await startRateLimitedApp(0);
     await postPhoto(app, photo);
 
     const response = await postPhoto(app, photo);
 
     expect(response.body).toMatchObject({ statusCode: 429, message: 'Rate limit exceeded' });
+  });
+
+  it('sets Retry-After on a 429 response', async () => {
+    const app = await startRateLimitedApp(0);
+    await postPhoto(app, photo);
+
+    const response = await postPhoto(app, photo);
+
     expect(response.headers).toHaveProperty('retry-after');
   });
 
