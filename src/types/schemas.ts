@@ -1,27 +1,28 @@
-import * as z from 'zod/mini';
+// The app imports zod/v3 because zod's other entry points bundle every locale, which is 0.4 MB of bytecode.
+import { z } from 'zod/v3';
 
 import { LIMITS, type Limit } from '@/constants/limits';
 
-import { ISO_WEEKDAYS } from './calendar';
+import { ISO_WEEKDAYS, type IsoWeekday } from './calendar';
 import { SCHEDULES } from './checkIn';
 import { BODY_PATTERNS, EQUIPMENT, HEIGHT_UNITS, WEIGHT_UNITS } from './profile';
 
-export function createNumberSchema({ min, max }: Limit): z.ZodMiniNumber {
-  return z.number().check(z.gte(min), z.lte(max));
+export function createNumberSchema({ min, max }: Limit): z.ZodNumber {
+  return z.number().min(min).max(max);
 }
 
-function createIntegerSchema({ min, max }: Limit): z.ZodMiniNumberFormat {
-  return z.int().check(z.gte(min), z.lte(max));
+function createIntegerSchema(limit: Limit): z.ZodNumber {
+  return createNumberSchema(limit).int();
 }
 
-export const localDateSchema = z.iso.date();
-export const localTimeSchema = z.iso.time({ precision: -1 });
-export const timestampSchema = z.iso.datetime();
+export const localDateSchema = z.string().date();
+export const localTimeSchema = z.string().time().length('HH:mm'.length);
+export const timestampSchema = z.string().datetime();
 export const weightKgSchema = createNumberSchema(LIMITS.weightKg);
-export const weekdaysSchema = z.array(z.literal(ISO_WEEKDAYS)).check(
-  z.minLength(1),
-  z.refine((weekdays) => new Set(weekdays).size === weekdays.length),
-);
+export const weekdaysSchema = z
+  .array(z.custom<IsoWeekday>((value) => ISO_WEEKDAYS.includes(value)))
+  .min(1)
+  .refine((weekdays) => new Set(weekdays).size === weekdays.length);
 
 export const profileSchema = z.object({
   id: z.string(),

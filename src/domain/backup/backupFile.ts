@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Timestamp } from '@/types/calendar';
 import { timestampSchema } from '@/types/schemas';
@@ -13,7 +13,7 @@ const BACKUP_FORMAT_VERSION = 1;
 const MAX_BACKUP_MEGABYTES = 50;
 const WRONG_FILE_MESSAGE = 'That file isn’t an Evenday backup. Look for one whose name starts with “evenday-backup”.';
 
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), formatVersion: z.int().check(z.gte(1)) });
+const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), formatVersion: z.number().int().min(1) });
 const contentSchema = z.object({ savedAt: timestampSchema, data: userDataSchema });
 
 export interface Backup {

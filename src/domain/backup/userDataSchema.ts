@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { EXERCISES } from '@/constants/exercises';
 import { ACTION_ICONS, WEEKLY_FOCUS_IDS } from '@/types/action';
@@ -24,21 +24,20 @@ import { getTriggerLimitError } from '../reminders/reminderValidation';
 import { MAX_WEEKLY_LOSS_RATE, MAX_WEEKLY_TARGET_KG, MIN_WEEKLY_LOSS_RATE } from '../stages/weeklyTarget';
 import { getProfileError } from '../validation';
 
-const countSchema = z.int().check(z.gte(0));
+const countSchema = z.number().int().min(0);
 const stageSchema = z.enum(STAGES);
 const weeklyFocusIdSchema = z.enum(WEEKLY_FOCUS_IDS);
-const exerciseIdSchema = z.enum(EXERCISES.map((exercise) => exercise.id));
+const exerciseIdSchema = z.string().refine((id) => EXERCISES.some((exercise) => exercise.id === id));
 
 /** An array in which no two rows have the same values for keyNames. */
-function createTableSchema<Row>(rowSchema: z.ZodMiniType<Row>, keyNames: (keyof Row)[]): z.ZodMiniType<Row[]> {
+function createTableSchema<Row>(rowSchema: z.ZodType<Row>, keyNames: (keyof Row)[]): z.ZodType<Row[]> {
   const getKey = (row: Row): string => keyNames.map((keyName) => row[keyName]).join();
-  return z.array(rowSchema).check(z.refine((rows) => new Set(rows.map(getKey)).size === rows.length));
+  return z.array(rowSchema).refine((rows) => new Set(rows.map(getKey)).size === rows.length);
 }
 
-const validProfileSchema = profileSchema.check(
-  z.refine((profile) => profile.trainingWeekdays.length === profile.trainingDaysPerWeek),
-  z.refine((profile) => getProfileError(profile, { currentWeightKg: profile.goalWeightKg }) === undefined),
-);
+const validProfileSchema = profileSchema
+  .refine((profile) => profile.trainingWeekdays.length === profile.trainingDaysPerWeek)
+  .refine((profile) => getProfileError(profile, { currentWeightKg: profile.goalWeightKg }) === undefined);
 
 const planSchema = z.object({
   id: z.string(),
@@ -135,7 +134,7 @@ const workoutLogSchema = z.object({
     z.object({
       exerciseId: exerciseIdSchema,
       sets: countSchema,
-      reps: z.array(countSchema).check(z.minLength(1)),
+      reps: z.array(countSchema).min(1),
       swappedFrom: z.nullable(exerciseIdSchema),
     }),
   ),
@@ -160,7 +159,7 @@ const mealAnalysisSchema = z.object({
   saved: z.boolean(),
 });
 
-export const userDataSchema: z.ZodMiniType<UserData> = z.object({
+export const userDataSchema: z.ZodType<UserData> = z.object({
   profile: validProfileSchema,
   plan: planSchema,
   preferences: z.object({
@@ -174,12 +173,12 @@ export const userDataSchema: z.ZodMiniType<UserData> = z.object({
   priorityChoices: z.array(
     z.object({ date: localDateSchema, actionId: z.string(), kind: z.enum(PRIORITY_CHOICE_KINDS) }),
   ),
-  checkIns: createTableSchema(z.extend(checkInAnswersSchema, { date: localDateSchema }), ['date']),
+  checkIns: createTableSchema(checkInAnswersSchema.extend({ date: localDateSchema }), ['date']),
   weightEntries: createTableSchema(weightEntrySchema, ['id']),
   weeklyReviews: createTableSchema(weeklyReviewSchema, ['weekStart']),
   workoutLogs: createTableSchema(workoutLogSchema, ['id']),
-  reminders: createTableSchema(reminderSchema, ['id']).check(
-    z.refine((reminders) => getTriggerLimitError(reminders) === undefined),
+  reminders: createTableSchema(reminderSchema, ['id']).refine(
+    (reminders) => getTriggerLimitError(reminders) === undefined,
   ),
   mealAnalyses: createTableSchema(mealAnalysisSchema, ['id']),
 });

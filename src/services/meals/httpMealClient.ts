@@ -1,5 +1,5 @@
 import axios from 'axios';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { paths } from '@/types/api.generated';
 
@@ -8,8 +8,8 @@ import type { MealAnalysisReply, MealClient } from '../interfaces/mealClient';
 const ANALYSIS_PATH: keyof paths = '/meal-analysis';
 const ANALYSIS_TIMEOUT_MS = 20_000;
 
-const sentenceSchema = z.string().check(z.trim(), z.minLength(1));
-const replySchema: z.ZodMiniType<MealAnalysisReply> = z.union([
+const sentenceSchema = z.string().trim().min(1);
+const replySchema: z.ZodType<MealAnalysisReply> = z.union([
   z.object({ suggestion: sentenceSchema, reason: sentenceSchema }),
   z.object({ noFood: z.literal(true) }),
 ]);
