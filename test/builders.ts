@@ -84,6 +84,7 @@ export function buildDayPlanInputs(overrides: Partial<DayPlanInputs> = {}): DayP
   const date = overrides.date ?? MONDAY;
   return {
     date,
+    planningTime: '07:00',
     profile: buildProfile(),
     locale: REPLAY_LOCALE,
     stage: 'activeLoss',

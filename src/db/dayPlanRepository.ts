@@ -1,6 +1,6 @@
 import { desc, eq, lt, sql } from 'drizzle-orm';
 
-import type { DateRange, LocalDate } from '@/types/calendar';
+import type { DateRange, LocalDate, LocalTime } from '@/types/calendar';
 import type { StoredDayPlan } from '@/types/dayPlan';
 
 import type { Transaction } from './database';
@@ -44,6 +44,10 @@ const selectLastDate = defineSelect((tx) => {
 export async function findLastOpenDate(tx: Transaction, beforeDate: LocalDate): Promise<LocalDate | null> {
   const [row] = await selectLastDate(tx, { beforeDate });
   return row?.date ?? null;
+}
+
+export async function updatePlanningTime(tx: Transaction, date: LocalDate, planningTime: LocalTime): Promise<void> {
+  await tx.update(dayPlans).set({ planningTime }).where(eq(dayPlans.date, date));
 }
 
 export async function upsertDayPlan(tx: Transaction, dayPlan: StoredDayPlan): Promise<void> {

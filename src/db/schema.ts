@@ -66,6 +66,7 @@ export const dayPlans = sqliteTable('dayPlans', {
   factors: text({ mode: 'json' }).$type<PlanFactor[]>().notNull(),
   weeklyFocusId: text().$type<WeeklyFocusId>().notNull(),
   isRestart: integer({ mode: 'boolean' }).notNull(),
+  planningTime: text().notNull(),
   generatedAt: text().notNull(),
   inputsHash: text().notNull(),
 });

@@ -1,5 +1,5 @@
 import type { ActionIcon, WeeklyFocusId } from './action';
-import type { LocalDate, Timestamp } from './calendar';
+import type { LocalDate, LocalTime, Timestamp } from './calendar';
 import type { WindDownId } from './rest';
 import type { SourceTopic } from './sourceNote';
 
@@ -63,6 +63,11 @@ export interface GeneratedDayPlan {
 }
 
 export interface StoredDayPlan extends GeneratedDayPlan {
+  /**
+   * The time of the day's first open, or of its latest check-in or replaced priority. Actions are selected for the rest of
+   * the day from then, so the plan does not change as the clock advances.
+   */
+  planningTime: LocalTime;
   generatedAt: Timestamp;
   inputsHash: string;
 }

@@ -38,6 +38,7 @@ CREATE TABLE `dayPlans` (
 	`factors` text NOT NULL,
 	`weeklyFocusId` text NOT NULL,
 	`isRestart` integer NOT NULL,
+	`planningTime` text NOT NULL,
 	`generatedAt` text NOT NULL,
 	`inputsHash` text NOT NULL
 );

@@ -87,6 +87,7 @@ const dayPlanSchema = z.object({
   factors: z.array(z.object({ kind: z.enum(PLAN_FACTOR_KINDS), input: z.string(), effect: z.string() })),
   weeklyFocusId: weeklyFocusIdSchema,
   isRestart: z.boolean(),
+  planningTime: localTimeSchema,
   generatedAt: timestampSchema,
   inputsHash: z.string(),
 });

@@ -7,6 +7,7 @@ import { hashText } from '@/utils/hash';
 import { shiftDate } from '@/utils/localDate';
 
 import type { DayContext } from './dayContext';
+import { isActionTimely } from './timeliness';
 
 export const DECLINE_COOLDOWN_DAYS = 30;
 const PRIORITY_REPEAT_DAYS = 14;
@@ -93,6 +94,7 @@ export function selectAction(
     [
       (action) => !avoidedIds.includes(action.id),
       (action) => !recentPriorityIds.includes(action.id),
+      (action) => isActionTimely(action, context),
       createSituationPredicate(context, TEMPORARY_SITUATIONS),
       ...preferences,
       createSituationPredicate(context, PERSISTENT_SITUATIONS),

@@ -16,6 +16,7 @@ import type { DayContext } from './dayContext';
 import { resolveVariant } from './placeholders';
 import { isShortenedForPeriod, type PlanTask } from './planTask';
 import { applyWorkoutRule, type Priority } from './priorityRules';
+import { isActionTimely } from './timeliness';
 
 const BUSY_ITEM_COUNT = 1;
 const MIN_ITEM_COUNT = 3;
@@ -45,7 +46,7 @@ function listItemCandidates(context: DayContext, priority: Priority): DailyActio
   return listAllowedActions(context).filter(({ id, suits }) => !excludedIds.includes(id) && !suits.includes('restart'));
 }
 
-/** Prefers variety: a type that the day lacks, then a meal action for an occasion that it lacks. */
+/** Among timely actions, prefers variety: a type that the day lacks, then a meal action for an occasion that it lacks. */
 function selectNextItem(
   candidates: readonly DailyAction[],
   plannedTasks: readonly PlanTask[],
@@ -54,6 +55,7 @@ function selectNextItem(
   const recentIds = listRecentDays(context, ITEM_REPEAT_DAYS).flatMap((day) => [day.priorityId, ...day.itemIds]);
   const unplannedActions = candidates.filter((action) => !plannedTasks.some((task) => task.id === action.id));
   const preferredActions = narrowByPreferences(unplannedActions, [
+    (action) => isActionTimely(action, context),
     (action) => !plannedTasks.some((task) => task.type === action.type),
     (action) => action.type === 'meal',
     (action) => !plannedTasks.some((task) => task.type === action.type && task.occasion === action.occasion),

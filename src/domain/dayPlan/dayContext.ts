@@ -1,6 +1,6 @@
 import { WEEKLY_FOCUSES } from '@/constants/weeklyFocuses';
 import type { Situation, WeeklyFocus, WeeklyFocusId } from '@/types/action';
-import type { LocalDate } from '@/types/calendar';
+import type { LocalDate, LocalTime } from '@/types/calendar';
 import type { CheckInAnswers } from '@/types/checkIn';
 import type { OpenedDay, PriorityChoice } from '@/types/dayPlan';
 import type { Stage } from '@/types/plan';
@@ -30,6 +30,8 @@ export interface PlannedSession {
 
 export interface DayPlanInputs {
   date: LocalDate;
+  /** See `StoredDayPlan`. */
+  planningTime: LocalTime;
   profile: Pick<Profile, 'wakeTime' | 'bedTime' | 'cycleEnabled' | 'bodyPatterns'>;
   locale: LocaleSettings;
   stage: Stage;
@@ -60,7 +62,7 @@ export interface DayContext extends DayPlanInputs {
   weeklyFocus: WeeklyFocus;
   situations: Situation[];
   isBusy: boolean;
-  /** True when the priority takes its smaller version and the checklist its minimum size. */
+  /** True when the priority takes its reducedVariant and the checklist its minimum size. */
   usesReducedPriority: boolean;
 }
 

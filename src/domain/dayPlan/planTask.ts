@@ -48,7 +48,7 @@ export function createWorkoutTask(session: PlannedSession): PlanTask {
   };
 }
 
-/** The smaller version of a wind-down is unguided. */
+/** The reducedVariant of a wind-down is unguided. */
 export function hasFlow(task: PlanTask, isReduced: boolean): boolean {
   if (task.type === 'meal') return task.occasion !== 'anyTime';
   if (task.type === 'winddown') return task.windDownId !== undefined && !isReduced;

@@ -9,7 +9,7 @@ import { buildSession, getSessionModifiers } from '@/domain/training/buildSessio
 import { getExercise } from '@/domain/training/exerciseFilter';
 import { findPendingSession } from '@/domain/training/weekSchedule';
 import { computeFourWeekTrend } from '@/domain/trend/trendDirection';
-import type { DateRange, LocalDate } from '@/types/calendar';
+import type { DateRange, LocalDate, LocalTime } from '@/types/calendar';
 import type { Completion } from '@/types/dayPlan';
 import { shiftDate } from '@/utils/localDate';
 
@@ -43,6 +43,7 @@ export async function loadDayPlanInputs(
   tx: Transaction,
   context: PlanContext,
   completions: readonly Completion[],
+  planningTime: LocalTime,
 ): Promise<DayPlanInputs> {
   const { profile, plan, points, access, latestReview } = context;
   const date = plan.currentDate;
@@ -64,6 +65,7 @@ export async function loadDayPlanInputs(
 
   return {
     date,
+    planningTime,
     profile,
     locale: context.locale,
     stage: plan.stage,

@@ -4,6 +4,7 @@ import { findDayPlan, upsertDayPlan } from '@/db/dayPlanRepository';
 import type { DayPlanInputs } from '@/domain/dayPlan/dayContext';
 import { generateDayPlan, hashDayPlanInputs } from '@/domain/dayPlan/generateDayPlan';
 import type { Completion, StoredDayPlan } from '@/types/dayPlan';
+import { toLocalTime } from '@/utils/localTime';
 
 import type { PlanContext } from '../plan/planContext';
 
@@ -24,11 +25,12 @@ export async function ensureDayPlan(tx: Transaction, context: PlanContext): Prom
     listCompletions(tx, getHistoryRange(date)),
   ]);
   const completions = recentCompletions.filter((completion) => completion.date === date);
-  const inputs = await loadDayPlanInputs(tx, context, recentCompletions);
+  const planningTime = storedDayPlan?.planningTime ?? toLocalTime(context.now);
+  const inputs = await loadDayPlanInputs(tx, context, recentCompletions, planningTime);
   const inputsHash = hashDayPlanInputs(inputs);
   if (storedDayPlan?.inputsHash === inputsHash) return { inputs, dayPlan: storedDayPlan, completions };
 
-  const dayPlan = { ...generateDayPlan(inputs), inputsHash, generatedAt: context.now.toISOString() };
+  const dayPlan = { ...generateDayPlan(inputs), planningTime, inputsHash, generatedAt: context.now.toISOString() };
   await upsertDayPlan(tx, dayPlan);
 
   // A completed checklist item that has become the priority counts towards adherence.
