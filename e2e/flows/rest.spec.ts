@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
+import { add } from 'date-fns';
 
 import { expectAccessibleScreen } from '../support/accessibility';
-import { getButton, launchApp, launchAsNewUser, openTab, pressButton } from '../support/app';
+import { getButton, launchAsNewUser, openTab, pressButton } from '../support/app';
 
 test('each of the three tracks plays, alone and in a loop', async ({ page }) => {
   await page.addInitScript(() => {
@@ -39,8 +40,13 @@ test('acceptance check 10: a bedtime reminder is delivered at 22:00 and opens a 
   await getButton(page, /^22:00/).waitFor();
   await expectAccessibleScreen(page);
 
-  await launchApp(page, { now: '2027-02-23T21:59:45Z' });
-  await getButton(page, 'Notification: Time to wind down').click({ timeout: 30_000 });
+  const notification = getButton(page, 'Notification: Time to wind down');
+  // The dev clock started at 08:00, and the stand-in scheduler polls it every second.
+  await page.clock.setSystemTime(add(Date.now(), { hours: 13, minutes: 55 }));
+  await page.waitForTimeout(2000);
+  await expect(notification).toBeHidden();
+  await page.clock.setSystemTime(add(Date.now(), { hours: 14 }));
+  await notification.click();
 
   await expect(getButton(page, 'Next step')).toBeVisible();
 });
