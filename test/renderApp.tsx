@@ -47,6 +47,14 @@ export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
 }
 
+/** Both presses arrive before the next render. */
+export async function pressButtonTwice(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await flushUpdates();
+}
+
 export async function enterText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await flushUpdates();

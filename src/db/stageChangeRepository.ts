@@ -1,24 +1,20 @@
-import { desc, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { StageChange, StageTransition } from '@/types/plan';
 
 import type { Transaction } from './database';
-import { defineSelect, selectFirstRow } from './queryHelpers';
+import { defineSelect } from './queryHelpers';
 import { stageChanges } from './schema';
 
 export async function insertStageChange(tx: Transaction, transition: StageTransition): Promise<void> {
   await tx.insert(stageChanges).values({ ...transition, isAcknowledged: false });
 }
 
+const selectAll = defineSelect((tx) => tx.select().from(stageChanges).orderBy(stageChanges.id));
+
 /** Returns every change, oldest first. */
 export function listStageChanges(tx: Transaction): Promise<StageChange[]> {
-  return tx.select().from(stageChanges).orderBy(stageChanges.id);
-}
-
-const selectLatest = defineSelect((tx) => tx.select().from(stageChanges).orderBy(desc(stageChanges.id)).limit(1));
-
-export function findLatestStageChange(tx: Transaction): Promise<StageChange | null> {
-  return selectFirstRow(selectLatest(tx));
+  return selectAll(tx);
 }
 
 export async function markStageChangeAcknowledged(tx: Transaction, stageChangeId: number): Promise<void> {

@@ -9,8 +9,8 @@ import { useServiceMutation } from './useServiceMutation';
 /** Refreshes the cached entitlement on foreground and on every change that the store reports. */
 export function useEntitlementRefresh(): void {
   const { billing } = useServices();
-  const { mutate: refresh } = useServiceMutation(refreshEntitlement);
+  const { mutate: requestRefresh } = useServiceMutation(refreshEntitlement);
 
-  useForegroundEffect(refresh);
-  useEffect(() => billing.addChangeListener(() => refresh()), [billing, refresh]);
+  useForegroundEffect(requestRefresh);
+  useEffect(() => billing.addChangeListener(() => requestRefresh()), [billing, requestRefresh]);
 }

@@ -31,7 +31,10 @@ async function pickLibraryUri(): Promise<string | undefined> {
 /** Holds the photo of one meal. Its temporary files are deleted when it is discarded or the screen closes. */
 export function useMealPhoto(): MealPhoto {
   const { fileStorage } = useServices();
-  const { data, isPending, isError, mutate, reset } = useServiceMutation(preparePhoto, { isErrorInline: true });
+  const { data, isPending, isError, mutate, reset } = useServiceMutation(preparePhoto, {
+    isErrorInline: true,
+    isExclusive: true,
+  });
 
   useEffect(() => () => void fileStorage.deleteTemporaryFiles(), [fileStorage]);
 

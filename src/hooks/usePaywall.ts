@@ -42,7 +42,7 @@ export function usePaywall(): Paywall {
     throwOnError: false,
   });
   const [selectedProductId, selectProduct] = useState<string>();
-  const request = useServiceMutation(requestSubscription);
+  const request = useServiceMutation(requestSubscription, { isExclusive: true });
 
   return {
     isLoading: isPending,

@@ -23,8 +23,8 @@ function openDestination(destination: ReminderDestination): void {
 /** Reconciles reminders on every foreground, and opens the destination of a tapped notification. */
 export function useReminderLifecycle(): void {
   const { reminderScheduler } = useServices();
-  const { mutate: reconcile } = useServiceMutation(reconcileReminders);
+  const { mutate: requestReconciliation } = useServiceMutation(reconcileReminders);
 
-  useForegroundEffect(reconcile);
+  useForegroundEffect(requestReconciliation);
   useEffect(() => reminderScheduler.addTapListener(openDestination), [reminderScheduler]);
 }

@@ -20,8 +20,8 @@ export function useUnscheduledReminders({ activeReminders }: ReminderOverview): 
 
 /** Deletes a reminder and offers to undo that. */
 export function useRemoveReminder(): ServiceMutation<void, Reminder> {
-  const { mutate: restore } = useServiceMutation(restoreReminder);
+  const { mutate: undoRemoval } = useServiceMutation(restoreReminder);
   return useServiceMutation(removeReminder, {
-    onSuccess: (_result, reminder) => showToast({ message: 'Reminder deleted', onUndo: () => restore(reminder) }),
+    onSuccess: (_result, reminder) => showToast({ message: 'Reminder deleted', onUndo: () => undoRemoval(reminder) }),
   });
 }

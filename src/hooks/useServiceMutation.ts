@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useId } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { ValidationError } from '@/domain/validation';
@@ -16,6 +17,8 @@ interface ServiceMutationOptions<Result, Variables> {
   onSuccess?: (result: Result, variables: Variables) => void;
   /** Set when the caller shows the error beside its form, in place of the toast. */
   isErrorInline?: boolean;
+  /** Ignores a call to mutate while the previous one is running, as after a double tap. */
+  isExclusive?: boolean;
 }
 
 export function describeError(error: Error): string {
@@ -25,11 +28,13 @@ export function describeError(error: Error): string {
 /** Runs a use case, reports a failure in a toast, and then refetches every query. */
 export function useServiceMutation<Result, Variables = void>(
   runUseCase: (services: Services, variables: Variables) => Promise<Result>,
-  { onMutate, onSuccess, isErrorInline }: ServiceMutationOptions<Result, Variables> = {},
+  { onMutate, onSuccess, isErrorInline, isExclusive }: ServiceMutationOptions<Result, Variables> = {},
 ): ServiceMutation<Result, Variables> {
   const services = useServices();
   const queryClient = useQueryClient();
-  return useMutation({
+  const mutationKey = [useId()];
+  const mutation = useMutation<Result, Error, Variables>({
+    mutationKey,
     mutationFn: (variables) => runUseCase(services, variables),
     onMutate,
     onSuccess,
@@ -38,4 +43,13 @@ export function useServiceMutation<Result, Variables = void>(
     },
     onSettled: () => refetchAllQueries(queryClient),
   });
+  if (!isExclusive) return mutation;
+
+  return {
+    ...mutation,
+    // isPending changes only with the next render, which a second tap can precede.
+    mutate: (...mutateArguments) => {
+      if (queryClient.isMutating({ mutationKey }) === 0) mutation.mutate(...mutateArguments);
+    },
+  };
 }

@@ -45,7 +45,11 @@ export function useWeighInForm(defaults: WeighInDefaults, units: WeightUnit): We
   const { control } = useForm({ defaultValues: { weightText: defaultText, date: defaults.date } });
   const { value: weightText, onChange: changeWeightText } = useController({ control, name: 'weightText' }).field;
   const { value: date, onChange: setDate } = useController({ control, name: 'date' }).field;
-  const mutation = useServiceMutation(recordWeight, { onSuccess: showSavedWeight, isErrorInline: true });
+  const mutation = useServiceMutation(recordWeight, {
+    onSuccess: showSavedWeight,
+    isErrorInline: true,
+    isExclusive: true,
+  });
   const confirmation = mutation.data?.status === 'needsConfirmation' ? mutation.data : null;
 
   function setWeightText(changedText: string): void {

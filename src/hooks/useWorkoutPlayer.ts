@@ -26,19 +26,19 @@ function showSummary(log: WorkoutLog | null): void {
 
 export function useWorkoutPlayer({ storedWorkout, preferences, recentLogs }: WorkoutPlayerInputs): WorkoutPlayer {
   const [currentWorkout, setCurrentWorkout] = useState(storedWorkout);
-  const { mutate: save } = useServiceMutation(saveWorkout);
-  const { mutate: finish, isPending } = useServiceMutation(finishWorkout, { onSuccess: showSummary });
+  const { mutate: saveProgress } = useServiceMutation(saveWorkout);
+  const { mutate: finishSession, isPending } = useServiceMutation(finishWorkout, { onSuccess: showSummary });
   const workout = enforcePreferences(currentWorkout, preferences, recentLogs);
 
   function updateWorkout(nextWorkout: ActiveWorkout): void {
     if (isPending) return;
-    if (!hasRemainingExercise(nextWorkout)) return finish(nextWorkout);
+    if (!hasRemainingExercise(nextWorkout)) return finishSession(nextWorkout);
     setCurrentWorkout(nextWorkout);
-    save(nextWorkout);
+    saveProgress(nextWorkout);
   }
 
   function finishEarly(): void {
-    if (!isPending) finish(workout);
+    if (!isPending) finishSession(workout);
   }
 
   return { workout, isFinishing: isPending, updateWorkout, finishEarly };

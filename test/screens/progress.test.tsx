@@ -5,7 +5,15 @@ import { loadWeightEntryPage } from '@/services/weight/progressOverview';
 import { parseLocalDate } from '@/utils/localDate';
 import { convertToKg } from '@/utils/units';
 import { buildCheckIn, buildDays, buildProfileAnswers, buildScenario, getDate } from '@test/builders';
-import { enterText, pickInstant, pressButton, pressControl, relaunchApp, renderApp } from '@test/renderApp';
+import {
+  enterText,
+  pickInstant,
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+  relaunchApp,
+  renderApp,
+} from '@test/renderApp';
 import { createOnboardedServices, createServicesWithHistory } from '@test/testServices';
 
 const THREE_WEIGHTS = buildScenario(buildDays(3, (dayIndex) => ({ weightKg: [undefined, 78, 77.5][dayIndex] })));
@@ -66,6 +74,17 @@ it('saves a weight far from the trend after confirmation', async () => {
   expect(screen.getByRole('button', { name: /^Today, 84.5 kg/ })).toBeVisible();
 });
 
+it('saves one entry on a double tap', async () => {
+  const services = await createOnboardedServices();
+  await renderApp(services, '/progress');
+  await pressButton('Weigh in');
+  await enterText('Weight', '79');
+
+  await pressButtonTwice('Save weight');
+
+  expect(await loadWeightEntryPage(services, 0)).toMatchObject([{ weightKg: 79 }, { weightKg: 80 }]);
+});
+
 it('leads from the weigh-in priority to Progress', async () => {
   await renderApp(await createServicesWithHistory(buildScenario(buildDays(4))));
 
@@ -107,7 +126,7 @@ it('opens a weekly review with its figures and explanation', async () => {
   expect(screen.getByText(/Your hunger averaged 4.0 out of 5/)).toBeVisible();
 });
 
-it('recomputes the target when the pace is changed', async () => {
+it('recomputes the target when weeklyLossRate is changed', async () => {
   await renderApp(await createServicesWithHistory(buildScenario(buildDays(15))), '/path');
 
   await pressButton(/^Pace/);

@@ -1,10 +1,21 @@
 import { act, screen } from '@testing-library/react-native';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
+import { readUserData } from '@/db/userDataRepository';
 import { createAudioService } from '@/services/device/audioService';
+import { replacePriorityAction } from '@/services/today/priorityChoices';
 import { saveCheckIn } from '@/services/today/saveCheckIn';
+import { loadTodayOverview } from '@/services/today/todayOverview';
 import { buildCheckIn, getDate, MONDAY } from '@test/builders';
-import { flushUpdates, pressButton, pressControl, renderApp, selectTab, setAppState } from '@test/renderApp';
+import {
+  flushUpdates,
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+  renderApp,
+  selectTab,
+  setAppState,
+} from '@test/renderApp';
 import { createOnboardedServices } from '@test/testServices';
 import { replacePriorityUntil } from '@test/userFlows';
 
@@ -178,4 +189,38 @@ it('starts a new wind-down from a bedtime notification when the previous night�
   act(() => services.reminderScheduler.tapNotification('windDown'));
 
   expect(await screen.findByRole('button', { name: 'Next step' })).toBeVisible();
+});
+
+async function planGuidedWindDown(services, date) {
+  await saveCheckIn(services, { ...buildCheckIn({ energy: 1 }), date });
+  for (;;) {
+    const { priorityId, priorityDetails } = (await loadTodayOverview(services)).dayPlan;
+    if (priorityDetails.windDownId) return;
+    await replacePriorityAction(services, { date, actionId: priorityId });
+  }
+}
+
+it('completes the new day’s wind-down from a notification when the previous night’s is still open', async () => {
+  const services = await createOnboardedServices();
+  await renderApp(services, '/wind-down/today');
+  services.setDateAndTime(getDate(1), '21:00');
+  await screen.findByText('Rest well');
+  await planGuidedWindDown(services, getDate(1));
+  act(() => services.reminderScheduler.tapNotification('windDown'));
+  await screen.findByRole('button', { name: 'Next step' });
+
+  services.setDateAndTime(getDate(1), '21:30');
+  await screen.findByText('Rest well');
+  await flushUpdates();
+
+  const { completions } = await services.database.runTransaction(readUserData);
+  expect(completions).toMatchObject([{ date: getDate(1) }]);
+});
+
+it('opens one wind-down on a double tap', async () => {
+  await renderApp(await createOnboardedServices(), '/rest');
+
+  await pressButtonTwice(/^Slow breathing/);
+
+  expect(screen.getAllByLabelText('Next step', { includeHiddenElements: true })).toHaveLength(1);
 });

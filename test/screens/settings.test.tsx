@@ -7,7 +7,7 @@ import { saveReminder } from '@/services/reminders/editReminders';
 import { loadReminderOverview } from '@/services/reminders/reminderOverview';
 import { loadWeightEntryPage } from '@/services/weight/progressOverview';
 import { buildProfile } from '@test/builders';
-import { enterText, pressButton, pressControl, renderApp, selectTab } from '@test/renderApp';
+import { enterText, pressButton, pressButtonTwice, pressControl, renderApp, selectTab } from '@test/renderApp';
 import { createOnboardedServices, createTestServices, MEAL_SUGGESTION } from '@test/testServices';
 import { completeOnboardingScreens } from '@test/userFlows';
 
@@ -45,11 +45,20 @@ it('returns to onboarding when a tab first loads during an erase', async () => {
   expect(await screen.findByText('Set up my plan')).toBeVisible();
 });
 
-it('leaves no file, notification or sound after an erase', async () => {
-  const { fileStorage, reminderScheduler, audioLoop } = await eraseExistingData();
+it('leaves no file after an erase', async () => {
+  const { fileStorage } = await eraseExistingData();
 
   expect([...fileStorage.photoPaths, ...fileStorage.temporaryUris]).toEqual([]);
+});
+
+it('leaves no notification after an erase', async () => {
+  const { reminderScheduler } = await eraseExistingData();
+
   expect(await reminderScheduler.listScheduledIds()).toEqual([]);
+});
+
+it('stops playback on an erase', async () => {
+  const { audioLoop } = await eraseExistingData();
   expect(audioLoop.release).toHaveBeenCalled();
 });
 
@@ -104,4 +113,14 @@ it('names the cause when the picked file is not a backup', async () => {
   await pressButton(/^Restore from a backup/);
 
   expect(screen.getByText(/isn’t an Evenday backup/)).toBeVisible();
+});
+
+it('opens the file picker once on a double tap', async () => {
+  const services = createTestServices();
+  const pickFile = jest.spyOn(services.fileStorage, 'pickFile');
+  await renderApp(services);
+
+  await pressButtonTwice('Restore from a backup');
+
+  expect(pickFile).toHaveBeenCalledTimes(1);
 });

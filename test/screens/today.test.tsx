@@ -102,7 +102,7 @@ it('shows the new day’s plan when the app stays in the foreground', async () =
   expect(screen.getByText('Tuesday, 5 January')).toBeVisible();
 });
 
-it('swaps in the smaller version on Smaller', async () => {
+it('shows the reducedVariant on Smaller', async () => {
   await renderApp(await createOnboardedServices());
 
   await pressButton('Smaller');

@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { EXERCISES } from '@/constants/exercises';
 import { updateProfile } from '@/services/profile/updateProfile';
 import { saveCheckIn } from '@/services/today/saveCheckIn';
 import { loadWorkoutLogPage } from '@/services/training/trainOverview';
+import { navigateToTab } from '@/utils/navigation';
 import { buildCheckIn, buildProfileAnswers, getDate, MONDAY } from '@test/builders';
 import { flushUpdates, pressButton, pressControl, relaunchApp, renderApp, setAppState } from '@test/renderApp';
 import { createOnboardedServices } from '@test/testServices';
@@ -135,6 +136,26 @@ it('logs a session that was abandoned days ago, and offers the current one', asy
 
   expect(screen.getByRole('button', { name: 'Start session' })).toBeVisible();
   expect(await loadWorkoutLogPage(services, 0)).toMatchObject([{ date: MONDAY, completed: false }]);
+});
+
+it('returns from Today to the session in progress when that is another day’s', async () => {
+  await renderApp(await createOnboardedServices({ premium: true, trainingWeekdays: [1, 5] }), '/workout/1');
+  await pressButton('Begin');
+  act(() => navigateToTab('/'));
+
+  await pressButton('Carry on');
+
+  expect(await screen.findByRole('button', { name: 'Finish set' })).toBeVisible();
+});
+
+it('logs an abandoned session on a later open of Today', async () => {
+  const services = await beginSession();
+  await completeSets(1);
+  services.setDateAndTime(getDate(7));
+
+  await relaunchApp(services);
+
+  expect(await loadWorkoutLogPage(services, 0)).toMatchObject([{ date: MONDAY }]);
 });
 
 it('keeps the screen awake in the player', async () => {

@@ -37,7 +37,7 @@ export default function StageTimelineScreen(): ReactElement {
             icon={FlagIcon}
             title="Goal"
             caption={formatWeight(profile.goalWeightKg, profile.units)}
-            onPress={() => router.push('/settings/goal')}
+            onPress={() => router.navigate('/settings/goal')}
           />
           {plan.stage !== 'maintenance' && (
             <ListRow

@@ -43,7 +43,7 @@ export default function WelcomeScreen(): ReactElement {
         </Column>
       </ScrollView>
       <View style={[styles.column, styles.footer]}>
-        <Button label="Set up my plan" onPress={() => router.push('/onboarding/questions')} />
+        <Button label="Set up my plan" onPress={() => router.navigate('/onboarding/questions')} />
         <RestoreBackupFlow>
           {(pickFile) => <TextButton label="Restore from a backup" onPress={pickFile} />}
         </RestoreBackupFlow>

@@ -58,8 +58,11 @@ export function CheckInForm({ today }: CheckInFormProps): ReactElement {
   const sleepHours = useController({ control, name: 'sleepHours' }).field;
   const schedule = useController({ control, name: 'schedule' }).field;
   const period = useController({ control, name: 'period' }).field;
-  const { mutate: save, error } = useServiceMutation(saveCheckIn, { onSuccess: closeSheet });
-  const submitAnswers = handleSubmit((answers) => save({ ...answers, date: today.dayPlan.date }));
+  const { mutate: saveAnswers, error } = useServiceMutation(saveCheckIn, {
+    onSuccess: closeSheet,
+    isErrorInline: true,
+  });
+  const submitAnswers = handleSubmit((answers) => saveAnswers({ ...answers, date: today.dayPlan.date }));
 
   return (
     <SheetContent

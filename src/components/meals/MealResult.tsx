@@ -27,7 +27,7 @@ function handleSaved(): void {
 
 export function MealResult({ suggestion, reason, photoUri }: MealResultProps): ReactElement {
   const [id] = useState(randomUUID);
-  const { mutate: save, isPending } = useServiceMutation(saveMeal, { onSuccess: handleSaved });
+  const { mutate: saveResult, isPending } = useServiceMutation(saveMeal, { onSuccess: handleSaved });
 
   useAnnouncement(suggestion);
 
@@ -41,7 +41,7 @@ export function MealResult({ suggestion, reason, photoUri }: MealResultProps): R
           <Button
             label="Save to my journal"
             isBusy={isPending}
-            onPress={() => save({ id, suggestion, reason, temporaryPhotoUri: photoUri })}
+            onPress={() => saveResult({ id, suggestion, reason, temporaryPhotoUri: photoUri })}
           />
           <TextButton label="Discard" onPress={navigateBack} />
         </>

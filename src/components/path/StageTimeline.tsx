@@ -8,11 +8,11 @@ import { STAGE_LABELS } from '@/constants/labels';
 import { applyOpacity, colors, radii, sizes, spacing } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import { GOAL_MARGIN_KG } from '@/domain/stages/maintenance';
-import { getStageWeekNumber, type StageTimelineEntry } from '@/domain/stages/stageTimeline';
+import type { StageTimelineEntry } from '@/domain/stages/stageTimeline';
 import type { StageOverview } from '@/services/plan/stageOverview';
 import type { Stage } from '@/types/plan';
 import type { LocaleSettings } from '@/types/preferences';
-import { formatDate, formatDateRange } from '@/utils/dateFormat';
+import { formatDateInContext, formatDateRange } from '@/utils/dateFormat';
 import { formatWeight } from '@/utils/units';
 
 import { CurrentStageCard } from './CurrentStageCard';
@@ -22,9 +22,10 @@ interface StageTimelineProps {
   overview: StageOverview;
 }
 
-function describeEntry(entry: StageTimelineEntry, { plan, profile }: StageOverview, locale: LocaleSettings): string {
+function describeEntry(entry: StageTimelineEntry, overview: StageOverview, locale: LocaleSettings): string {
+  const { plan, profile, stageStartDate, stageWeekNumber } = overview;
   if (entry.isCurrent) {
-    return `You are here · week ${getStageWeekNumber(plan)}, from ${formatDate(plan.stageStartedAt, 'shortDayMonth', locale)}`;
+    return `You are here · week ${stageWeekNumber}, from ${formatDateInContext(stageStartDate, plan.currentDate, locale)}`;
   }
   if (entry.completedRange) return formatDateRange(entry.completedRange, plan.currentDate, locale);
 

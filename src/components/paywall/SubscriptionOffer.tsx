@@ -61,8 +61,8 @@ export function SubscriptionOffer({ feature }: SubscriptionOfferProps): ReactEle
       </Column>
       <Row gap="sm" isSpread isWrapping>
         <TextButton label="Restore purchase" onPress={paywall.restorePurchases} />
-        <TextButton label="Privacy" onPress={() => router.push('/legal/privacy')} />
-        <TextButton label="Terms" onPress={() => router.push('/legal/terms')} />
+        <TextButton label="Privacy" onPress={() => router.navigate('/legal/privacy')} />
+        <TextButton label="Terms" onPress={() => router.navigate('/legal/terms')} />
       </Row>
     </>
   );

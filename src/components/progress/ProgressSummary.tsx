@@ -65,7 +65,12 @@ export function ProgressSummary({ overview }: ProgressSummaryProps): ReactElemen
           title="Your trend has drifted up"
           body="That’s common, and staying in maintenance is fine. If you’d like a steady pace again, save your goal."
         >
-          <Button isCompact variant="secondary" label="Review my goal" onPress={() => router.push('/settings/goal')} />
+          <Button
+            isCompact
+            variant="secondary"
+            label="Review my goal"
+            onPress={() => router.navigate('/settings/goal')}
+          />
         </IllustratedCard>
       )}
       <ListCard>
@@ -73,7 +78,7 @@ export function ProgressSummary({ overview }: ProgressSummaryProps): ReactElemen
           icon={STAGE_ICONS[plan.stage]}
           title="Your path"
           caption={`Now in ${STAGE_LABELS[plan.stage].toLowerCase()}`}
-          onPress={() => router.push('/path')}
+          onPress={() => router.navigate('/path')}
         />
       </ListCard>
       <ReviewSection overview={overview} />

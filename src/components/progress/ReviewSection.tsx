@@ -28,7 +28,7 @@ export function ReviewSection({ overview }: ReviewSectionProps): ReactElement {
 
   if (latestReview) {
     return (
-      <Section title="Weekly reviews" action={{ label: 'See all', onPress: () => router.push('/reviews') }}>
+      <Section title="Weekly reviews" action={{ label: 'See all', onPress: () => router.navigate('/reviews') }}>
         <ListCard>
           <ReviewRow review={latestReview} isLocked={!access.weeklyReviews} />
         </ListCard>

@@ -45,7 +45,7 @@ export function ReminderCard({ reminder, sleepSchedule, isHero, onDelete }: Remi
             {isHero && <HeroScene scene="winddown" label={DESTINATION_APPEARANCES[destination].title} />}
             <Row style={styles.row}>
               <Touchable
-                onPress={() => !isRevealed && router.push(`/reminders/${id}`)}
+                onPress={() => !isRevealed && router.navigate(`/reminders/${id}`)}
                 style={[styles.details, isHero && styles.heroDetails]}
               >
                 {!isHero && <IconTile {...DESTINATION_APPEARANCES[destination]} />}

@@ -18,6 +18,7 @@ export function ReminderOptions({ isPaused }: ReminderOptionsProps): ReactElemen
   const { openExactAlarmSettings } = useServices().systemSettings;
   const { mutate: setPaused } = useServiceMutation(setRemindersPaused);
   const { mutate: sendTest } = useServiceMutation(sendTestNotification);
+  const { mutate: openAlarmSettings } = useServiceMutation(async () => openExactAlarmSettings?.());
   const color = colors.textSecondary;
 
   return (
@@ -42,7 +43,7 @@ export function ReminderOptions({ isPaused }: ReminderOptionsProps): ReactElemen
             color={color}
             title="Exact timing"
             caption="Allow Evenday under Alarms and reminders, or Android may deliver them late"
-            onPress={openExactAlarmSettings}
+            onPress={() => openAlarmSettings()}
           />
         )}
       </ListCard>

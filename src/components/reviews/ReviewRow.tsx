@@ -19,7 +19,7 @@ interface ReviewRowProps {
 export function ReviewRow({ review, isLocked }: ReviewRowProps): ReactElement {
   const { locale } = useServices();
   const title = formatDateRange(getWeekRange(review.weekStart), useCalendarDate(), locale);
-  const openReview = usePremiumAction('weeklyReviews', () => router.push(`/reviews/${review.weekStart}`));
+  const openReview = usePremiumAction('weeklyReviews', () => router.navigate(`/reviews/${review.weekStart}`));
 
   if (isLocked)
     return (

@@ -21,7 +21,7 @@ export function AboutSection(): ReactElement {
     <Section title="About">
       <ListCard>
         {ABOUT_LINKS.map(({ path, ...content }) => (
-          <ListRow key={path} {...content} color={colors.sleep} onPress={() => router.push(path)} />
+          <ListRow key={path} {...content} color={colors.sleep} onPress={() => router.navigate(path)} />
         ))}
       </ListCard>
       <AppText variant="caption" isCentered>{`Evenday ${Constants.expoConfig?.version}`}</AppText>

@@ -15,10 +15,12 @@ import { RestoreBackupFlow } from './RestoreBackupFlow';
 
 export function DataSection(): ReactElement {
   const [isConfirmingErase, setIsConfirmingErase] = useState(false);
-  const sharing = useServiceMutation(shareBackup);
+  const sharing = useServiceMutation(shareBackup, { isExclusive: true });
   const erasing = useServiceMutation(eraseAllData, {
-    onMutate: () => setIsConfirmingErase(false),
-    onSuccess: resetStores,
+    onMutate() {
+      setIsConfirmingErase(false);
+      resetStores();
+    },
   });
 
   return (

@@ -29,7 +29,7 @@ export function ProfileSectionList({ group, profile, children }: ProfileSectionL
           color={color}
           title={title}
           caption={describeValue(profile, locale)}
-          onPress={() => router.push(`/settings/${id}`)}
+          onPress={() => router.navigate(`/settings/${id}`)}
         />
       ))}
     </ListCard>

@@ -22,7 +22,7 @@ export function RemindersRow(): ReactElement {
       color={colors.meals}
       title="Reminders"
       caption={describeReminders(overview)}
-      onPress={() => router.push('/reminders')}
+      onPress={() => router.navigate('/reminders')}
     />
   );
 }

@@ -6,12 +6,17 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { Backup } from '@/domain/backup/backupFile';
 import { useProfile } from '@/hooks/useProfile';
 import { describeError, useServiceMutation } from '@/hooks/useServiceMutation';
-import { pickBackup, restoreBackup } from '@/services/data/backup';
+import { pickBackup, restoreBackup, type RestoreOutcome } from '@/services/data/backup';
 import { showToast } from '@/stores/toastStore';
 import type { LocaleSettings } from '@/types/preferences';
 import { formatDate } from '@/utils/dateFormat';
 import { toLocalDate } from '@/utils/localDate';
 import { formatCount } from '@/utils/text';
+
+const OUTCOME_MESSAGES: Record<RestoreOutcome, string> = {
+  complete: 'Your backup is restored',
+  dataOnly: 'Your backup is restored, but your phone didn’t update every reminder or photo',
+};
 
 interface RestoreBackupFlowProps {
   /** Renders the control that starts the flow. */
@@ -26,9 +31,10 @@ function describeBackup({ savedAt, data }: Backup, locale: LocaleSettings): stri
 export function RestoreBackupFlow({ children }: RestoreBackupFlowProps): ReactElement {
   const { locale } = useServices();
   const hasData = useProfile() !== undefined;
-  const picking = useServiceMutation(pickBackup, { isErrorInline: true });
+  const picking = useServiceMutation(pickBackup, { isErrorInline: true, isExclusive: true });
   const restoring = useServiceMutation(restoreBackup, {
-    onSuccess: () => showToast({ message: 'Your backup is restored' }),
+    isExclusive: true,
+    onSuccess: (outcome) => showToast({ message: OUTCOME_MESSAGES[outcome] }),
   });
   const backup = picking.data;
 

@@ -16,7 +16,7 @@ export function SubscriptionSection(): ReactElement {
   return (
     <Section title="Subscription">
       <ListCard>
-        <ListRow icon={SparklesIcon} color={colors.meals} {...content} onPress={() => router.push('/paywall')} />
+        <ListRow icon={SparklesIcon} color={colors.meals} {...content} onPress={() => router.navigate('/paywall')} />
       </ListCard>
     </Section>
   );

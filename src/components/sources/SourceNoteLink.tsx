@@ -20,7 +20,7 @@ export function SourceNoteLink({ topic, label = 'Read the source note' }: Source
         icon={BookOpenIcon}
         label={label}
         color={colors.textOnHero}
-        onPress={() => router.push(`/sources/${topic}`)}
+        onPress={() => router.navigate(`/sources/${topic}`)}
       />
     </Row>
   );

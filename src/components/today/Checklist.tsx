@@ -23,7 +23,7 @@ export function Checklist({ today }: ChecklistProps): ReactElement {
   const setCompletion = useSetCompletion();
 
   function openSourceNotes(): void {
-    router.push({ pathname: '/sources', params: { topics: dayPlan.items.map((item) => item.sourceTopic).join() } });
+    router.navigate({ pathname: '/sources', params: { topics: dayPlan.items.map((item) => item.sourceTopic).join() } });
   }
 
   return (

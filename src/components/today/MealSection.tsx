@@ -9,14 +9,14 @@ import { colors } from '@/constants/theme';
 
 export function MealSection(): ReactElement {
   return (
-    <Section title="Meals" action={{ label: 'Journal', onPress: () => router.push('/meals') }}>
+    <Section title="Meals" action={{ label: 'Journal', onPress: () => router.navigate('/meals') }}>
       <ListCard>
         <ListRow
           icon={CameraIcon}
           color={colors.meals}
           title="Meal photo"
           caption="Get one practical change"
-          onPress={() => router.push('/meals/photo')}
+          onPress={() => router.navigate('/meals/photo')}
         />
       </ListCard>
     </Section>

@@ -29,7 +29,7 @@ interface PriorityCardProps {
 export function PriorityCard({ dayPlan, isInProgress }: PriorityCardProps): ReactElement {
   const { date, priorityId, priorityAction, priorityType, priorityDetails, isPriorityDone, isRestart } = dayPlan;
   const setCompletion = useSetCompletion();
-  const openFlow = usePriorityFlow(dayPlan);
+  const openFlow = usePriorityFlow(dayPlan, isInProgress);
 
   function toggleCompletion(): void {
     triggerHaptic(isPriorityDone ? 'impact' : 'success');

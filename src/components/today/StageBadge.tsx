@@ -7,21 +7,21 @@ import { Chip } from '@/components/ui/Chip';
 import { Touchable } from '@/components/ui/Touchable';
 import { STAGE_LABELS } from '@/constants/labels';
 import { sizes } from '@/constants/theme';
-import { getStageWeekNumber } from '@/domain/stages/stageTimeline';
-import type { Plan } from '@/types/plan';
+import type { Stage } from '@/types/plan';
 
 interface StageBadgeProps {
-  plan: Plan;
+  stage: Stage;
+  weekNumber: number;
 }
 
-export function StageBadge({ plan }: StageBadgeProps): ReactElement {
-  const stageLabel = STAGE_LABELS[plan.stage];
-  const hasWeekNumber = plan.stage === 'adaptation' || plan.stage === 'activeLoss';
-  const label = hasWeekNumber ? `${stageLabel} · week ${getStageWeekNumber(plan)}` : stageLabel;
+export function StageBadge({ stage, weekNumber }: StageBadgeProps): ReactElement {
+  const stageLabel = STAGE_LABELS[stage];
+  const hasWeekNumber = stage === 'adaptation' || stage === 'activeLoss';
+  const label = hasWeekNumber ? `${stageLabel} · week ${weekNumber}` : stageLabel;
 
   return (
-    <Touchable aria-label={`${label}. Open your path`} onPress={() => router.push('/path')} style={styles.target}>
-      <Chip icon={STAGE_ICONS[plan.stage]} label={label} />
+    <Touchable aria-label={`${label}. Open your path`} onPress={() => router.navigate('/path')} style={styles.target}>
+      <Chip icon={STAGE_ICONS[stage]} label={label} />
     </Touchable>
   );
 }

@@ -40,7 +40,7 @@ export function StageChangeCard({ stageChange }: StageChangeCardProps): ReactEle
 
   function openStageTimeline(): void {
     acknowledgeChange(stageChange.id);
-    router.push('/path');
+    router.navigate('/path');
   }
 
   return (

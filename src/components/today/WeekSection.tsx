@@ -34,9 +34,13 @@ export function WeekSection({ today }: WeekSectionProps): ReactElement {
           color={ACTION_TYPE_COLORS[weeklyFocus.type]}
           title={weeklyFocus.title}
           caption={weeklyFocus.summary}
-          onPress={() => router.push(`/sources/${weeklyFocus.sourceTopic}`)}
+          onPress={() => router.navigate(`/sources/${weeklyFocus.sourceTopic}`)}
         />
-        <ListRow icon={STAGE_ICONS[today.plan.stage]} {...describeStage(today)} onPress={() => router.push('/path')} />
+        <ListRow
+          icon={STAGE_ICONS[today.plan.stage]}
+          {...describeStage(today)}
+          onPress={() => router.navigate('/path')}
+        />
       </ListCard>
     </Section>
   );

@@ -27,7 +27,7 @@ export function NextSessionCard({ overview }: NextSessionCardProps): ReactElemen
         title={activeWorkout.name}
         body={`${formatCount(setCount, 'set')} so far. It’s just as you left it.`}
       >
-        <Button variant="light" label="Carry on" onPress={() => router.push('/workout/player')} />
+        <Button variant="light" label="Carry on" onPress={() => router.navigate('/workout/player')} />
       </HeroCard>
     );
   }
@@ -55,7 +55,7 @@ export function NextSessionCard({ overview }: NextSessionCardProps): ReactElemen
       <Button
         variant="light"
         label={isToday ? 'Start session' : 'View session'}
-        onPress={() => router.push(`/workout/${nextSession.sessionIndex}`)}
+        onPress={() => router.navigate(`/workout/${nextSession.sessionIndex}`)}
       />
     </HeroCard>
   );

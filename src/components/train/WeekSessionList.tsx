@@ -25,7 +25,10 @@ function describeSchedule({ date, completedDate, displacedDates, session }: Week
 
 export function WeekSessionList({ overview }: WeekSessionListProps): ReactElement {
   return (
-    <Section title="This week" action={{ label: 'Change days', onPress: () => router.push('/settings/training-days') }}>
+    <Section
+      title="This week"
+      action={{ label: 'Change days', onPress: () => router.navigate('/settings/training-days') }}
+    >
       <ListCard>
         {overview.weekSessions.map((weekSession) => (
           <ListRow
@@ -34,7 +37,7 @@ export function WeekSessionList({ overview }: WeekSessionListProps): ReactElemen
             color={weekSession.completedDate ? colors.primary : colors.strength}
             title={weekSession.session.name}
             caption={describeSchedule(weekSession, overview.planDate)}
-            onPress={() => router.push(`/workout/${weekSession.sessionIndex}`)}
+            onPress={() => router.navigate(`/workout/${weekSession.sessionIndex}`)}
           />
         ))}
         {!overview.access.trainingVariety && (

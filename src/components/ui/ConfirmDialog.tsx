@@ -25,7 +25,13 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   const { icon, title, message, confirmation, isDestructive = true, cancelLabel, onCancel } = props;
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onCancel}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => !confirmation?.isBusy && onCancel()}
+    >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.content} bounces={false}>
         <View style={styles.dialog}>
           <Column gap="md" isCentered>

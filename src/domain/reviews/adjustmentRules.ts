@@ -61,7 +61,7 @@ function adjustForRapidLoss({ fourWeekTrend, canLowerRate }: AdjustmentInputs): 
     kind: 'eatMore',
     weeklyFocusId: 'eatingEnough',
     headline: 'A quicker month than planned',
-    explanation: `Your trend has fallen about ${weeklyLoss} a week for four weeks, which is faster than this plan intends. ${describeRateChange(canLowerRate)}, and this week is about eating a little more.`,
+    explanation: `Your trend has fallen about ${weeklyLoss} a week for four weeks, which is faster than this plan intends. ${describeRateChange(canLowerRate)}, and the new week is about eating a little more.`,
     lowersRate: canLowerRate,
   };
 }
@@ -87,7 +87,7 @@ function adjustForSafetyConcern({ safetyConcern }: AdjustmentInputs): Adjustment
     kind: 'eatMore',
     weeklyFocusId: 'eatingEnough',
     headline: 'Time to eat a little more',
-    explanation: `Your trend ${finding}. This week is about eating enough, and it’s worth seeing a clinician.`,
+    explanation: `Your trend ${finding}. The new week is about eating enough, and it’s worth seeing a clinician.`,
   };
 }
 
@@ -97,7 +97,7 @@ function adjustForShortSleep({ summary }: AdjustmentInputs): Adjustment | null {
     kind: 'sleepFocus',
     weeklyFocusId: 'sleep',
     headline: 'A week of short sleep',
-    explanation: `You averaged ${summary.avgSleep?.toFixed(1)} hours of sleep, and short sleep can mean eating more. This week puts rest first.`,
+    explanation: `You averaged ${summary.avgSleep?.toFixed(1)} hours of sleep, and short sleep can mean eating more. The new week puts rest first.`,
   };
 }
 
@@ -107,21 +107,21 @@ function adjustForHunger({ summary }: AdjustmentInputs): Adjustment | null {
     kind: 'fillingMeals',
     weeklyFocusId: 'fillingMeals',
     headline: 'A hungry week',
-    explanation: `Your hunger averaged ${summary.avgHunger?.toFixed(1)} out of 5. Nothing gets stricter, and this week’s meals get more protein and fibre.`,
+    explanation: `Your hunger averaged ${summary.avgHunger?.toFixed(1)} out of 5. Nothing gets stricter, and the new week’s meals get more protein and fibre.`,
   };
 }
 
 function adjustForLowCapacity({ summary, trainingDaysPerWeek }: AdjustmentInputs): Adjustment | null {
-  const isTired = hasLowAverageEnergy(summary);
-  if (!isTired && !hasLowAdherence(summary)) return null;
-  const cause = isTired
+  const hasLowEnergy = hasLowAverageEnergy(summary);
+  if (!hasLowEnergy && !hasLowAdherence(summary)) return null;
+  const cause = hasLowEnergy
     ? `Your energy averaged ${summary.avgEnergy?.toFixed(1)} out of 5.`
     : describeAdherence(summary);
   return {
     kind: 'reducedWeek',
     weeklyFocusId: 'smallSteps',
-    headline: isTired ? 'A tiring week' : 'A week with little room',
-    explanation: `${cause} This week the plan asks less: smaller actions${trainingDaysPerWeek > 1 ? ' and one session fewer' : ''}.`,
+    headline: hasLowEnergy ? 'A tiring week' : 'A week with little room',
+    explanation: `${cause} The new week asks less: smaller actions${trainingDaysPerWeek > 1 ? ' and one session fewer' : ''}.`,
   };
 }
 
@@ -139,21 +139,22 @@ function adjustForSlowLoss({
     kind: 'behaviourChange',
     weeklyFocusId,
     headline: 'Time for one small change',
-    explanation: `${describeFourWeeks(fourWeekTrend)} Your guide was about ${createWeightPlaceholder(plan.weeklyTargetKg)} down a week. Your pace stays the same, and this week is about ${WEEKLY_FOCUSES[weeklyFocusId].subject}.`,
+    explanation: `${describeFourWeeks(fourWeekTrend)} Your guide was about ${createWeightPlaceholder(plan.weeklyTargetKg)} down a week. Your pace stays the same, and the new week is about ${WEEKLY_FOCUSES[weeklyFocusId].subject}.`,
   };
 }
 
 function continueUnchanged({ plan, summary, fourWeekTrend, isAboveMaintenanceRange }: AdjustmentInputs): Adjustment {
   const weeklyFocusId = getStageFocusId(plan);
-  const trendSentence = fourWeekTrend ? `${describeFourWeeks(fourWeekTrend)} ` : '';
+  const isHoldingWeight = plan.stage === 'maintenance' && !isAboveMaintenanceRange;
+  const trendSentence = fourWeekTrend && !isHoldingWeight ? `${describeFourWeeks(fourWeekTrend)} ` : '';
   const advice = isAboveMaintenanceRange
     ? 'You can return to a steady pace from Progress whenever you like.'
     : 'Keep going as you are.';
   return {
     kind: 'keepGoing',
     weeklyFocusId,
-    headline: isAboveMaintenanceRange ? 'A little above your range' : 'A steady week',
-    explanation: `${trendSentence}${describeAdherence(summary)} ${advice} This week is about ${WEEKLY_FOCUSES[weeklyFocusId].subject}.`,
+    headline: isAboveMaintenanceRange ? 'A little above your range' : 'A week to build on',
+    explanation: `${trendSentence}${describeAdherence(summary)} ${advice} The new week is about ${WEEKLY_FOCUSES[weeklyFocusId].subject}.`,
   };
 }
 

@@ -1,6 +1,6 @@
 import { buildPlan, getDate, MONDAY } from '@test/builders';
 
-import { buildStageTimeline, isAnnouncementDue } from './stageTimeline';
+import { buildStageTimeline, getStageWeekNumber, isAnnouncementDue } from './stageTimeline';
 
 const STAGE_CHANGE = { fromStage: 'adaptation', toStage: 'activeLoss', dueDate: getDate(14), isAcknowledged: false };
 
@@ -21,6 +21,17 @@ it('dates active loss from its start before a plateau review', () => {
   const [, activeLoss] = buildStageTimeline(buildPlan({ stage: 'maintenance' }), transitions);
 
   expect(activeLoss.completedRange).toEqual({ startDate: getDate(14), endDate: getDate(89) });
+});
+
+it('continues the week number of active loss after a plateau review', () => {
+  const transitions = [
+    STAGE_CHANGE,
+    { fromStage: 'activeLoss', toStage: 'plateauReview', cause: 'plateauDetected', dueDate: getDate(35) },
+    { fromStage: 'plateauReview', toStage: 'activeLoss', cause: 'plateauReviewCompleted', dueDate: getDate(42) },
+  ];
+  const plan = buildPlan({ stage: 'activeLoss', stageStartedAt: getDate(42), currentDate: getDate(42) });
+
+  expect(getStageWeekNumber(plan, transitions)).toBe(5);
 });
 
 it('announces a change that came due during an absence', () => {

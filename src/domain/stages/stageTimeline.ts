@@ -17,12 +17,17 @@ export function isAnnouncementDue({ isAcknowledged, dueDate }: StageChange, last
   return !isAcknowledged && countDaysBetween(dueDate, lastOpenDate ?? dueDate) < ANNOUNCEMENT_DAYS;
 }
 
-function getStageDayNumber(plan: Plan): number {
-  return Math.max(0, countDaysBetween(plan.stageStartedAt, plan.currentDate)) + 1;
+/** Returns the start of the last period in stage. A plateau review interrupts active loss without starting a new one. */
+export function getStageStartDate(stage: Stage, plan: Plan, transitions: readonly StageTransition[]): LocalDate {
+  const entryTransition = transitions.findLast(
+    ({ toStage, cause }) => toStage === stage && cause !== 'plateauReviewCompleted',
+  );
+  return entryTransition?.dueDate ?? plan.startDate;
 }
 
-export function getStageWeekNumber(plan: Plan): number {
-  return Math.ceil(getStageDayNumber(plan) / DAYS_PER_WEEK);
+export function getStageWeekNumber(plan: Plan, transitions: readonly StageTransition[]): number {
+  const elapsedDayCount = countDaysBetween(getStageStartDate(plan.stage, plan, transitions), plan.currentDate);
+  return Math.floor(Math.max(0, elapsedDayCount) / DAYS_PER_WEEK) + 1;
 }
 
 /** Returns the share of the distance from startWeightKg to goalWeightKg that trendKg has covered, from 0 to 1. */
@@ -35,11 +40,7 @@ function findCompletedRange(stage: Stage, plan: Plan, transitions: readonly Stag
   const exitIndex = transitions.findLastIndex((transition) => transition.fromStage === stage);
   const exitDate = transitions[exitIndex]?.dueDate;
   if (exitDate === undefined) return null;
-  // A plateau review interrupts active loss without starting a new period of it.
-  const entryTransition = transitions
-    .slice(0, exitIndex)
-    .findLast(({ toStage, cause }) => toStage === stage && cause !== 'plateauReviewCompleted');
-  const startDate = entryTransition?.dueDate ?? plan.startDate;
+  const startDate = getStageStartDate(stage, plan, transitions.slice(0, exitIndex));
   return { startDate, endDate: exitDate > startDate ? shiftDate(exitDate, -1) : startDate };
 }
 

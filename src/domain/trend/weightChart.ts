@@ -3,6 +3,7 @@ import type { TrendPoint } from '@/types/weight';
 import { countDaysBetween, getTrailingRange, listDates } from '@/utils/localDate';
 import { clampNumber } from '@/utils/numbers';
 
+import { DIRECTION_WINDOW_DAYS } from './trendDirection';
 import { getTrendOnDate } from './weightTrend';
 
 const MAX_DAILY_ROW_COUNT = 92;
@@ -14,7 +15,8 @@ const LARGEST_AXIS_STEP = 200;
 const AXIS_MARGIN = 0.3;
 const MIN_AXIS_SPAN = 3;
 
-const CHART_RANGE_DAYS = { fourWeeks: 28, threeMonths: 91, year: 365, all: Infinity };
+// Four weeks includes both of the days that the four-week change compares.
+const CHART_RANGE_DAYS = { fourWeeks: DIRECTION_WINDOW_DAYS + 1, threeMonths: 91, year: 365, all: Infinity };
 export type ChartRangeName = keyof typeof CHART_RANGE_DAYS;
 
 /** A value is null on a day that has none. */

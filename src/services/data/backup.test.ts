@@ -75,6 +75,23 @@ it('keeps the photos of restored meals and deletes the others', async () => {
   expect([...services.fileStorage.photoPaths]).toEqual(['meals/included.jpg']);
 });
 
+it('reports a restore as dataOnly when the scheduler fails afterwards', async () => {
+  const services = createTestServices();
+  services.fileStorage.pickedText = VERSION_1_JSON;
+  services.reminderScheduler.listScheduledIds = jest.fn().mockRejectedValue(new Error('Scheduler failure'));
+
+  expect(await restoreBackup(services, await pickBackup(services))).toBe('dataOnly');
+});
+
+it('keeps the data when an erase cannot cancel the notifications', async () => {
+  const services = await restoreText(createTestServices(), VERSION_1_JSON);
+  services.reminderScheduler.cancel = jest.fn().mockRejectedValue(new Error('Scheduler failure'));
+
+  await expect(eraseAllData(services)).rejects.toThrow('Scheduler failure');
+
+  expect(await readData(services)).toEqual(VERSION_1_DATA);
+});
+
 it('reads a file that an editor saved with a byte order mark and CRLF line endings', async () => {
   const services = await restoreText(createTestServices(), `\uFEFF${VERSION_1_JSON.replaceAll('\n', '\r\n')}`);
 

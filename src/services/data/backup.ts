@@ -2,11 +2,16 @@ import { listMealsWithPhotos } from '@/db/mealAnalysisRepository';
 import { readUserData, replaceUserData } from '@/db/userDataRepository';
 import { getBackupSizeError, parseBackup, serializeBackup, type Backup } from '@/domain/backup/backupFile';
 import { assertValid } from '@/domain/validation';
+import type { MealAnalysis } from '@/types/meal';
+import type { UserData } from '@/types/userData';
 import { EARLIEST_DATE, toLocalDate } from '@/utils/localDate';
 
 import type { Services } from '../interfaces';
 import { reconcileReminders } from '../reminders/reconcileReminders';
 import { refreshTrend } from '../weight/refreshTrend';
+
+/** `dataOnly` means that the database was replaced, and then a notification or photo operation failed. */
+export type RestoreOutcome = 'complete' | 'dataOnly';
 
 export async function shareBackup({ database, clock, fileStorage }: Services): Promise<void> {
   const now = clock.getNow();
@@ -26,7 +31,18 @@ export async function pickBackup({ fileStorage }: Services): Promise<Backup | nu
   }
 }
 
-export async function restoreBackup(services: Services, { data }: Backup): Promise<void> {
+/** Brings the notifications and photos in line with restored data. */
+async function synchronizeDevice(services: Services, data: UserData, previousMeals: MealAnalysis[]): Promise<void> {
+  if (data.reminders.some((reminder) => reminder.enabled)) await services.reminderScheduler.requestPermission();
+  await reconcileReminders(services);
+
+  const restoredMealIds = new Set(data.mealAnalyses.map((meal) => meal.id));
+  for (const { id, photoUri } of previousMeals) {
+    if (photoUri !== null && !restoredMealIds.has(id)) await services.fileStorage.deletePhoto(photoUri);
+  }
+}
+
+export async function restoreBackup(services: Services, { data }: Backup): Promise<RestoreOutcome> {
   const previousMeals = await services.database.runTransaction(async (tx) => {
     const meals = await listMealsWithPhotos(tx);
     await replaceUserData(tx, data);
@@ -34,10 +50,10 @@ export async function restoreBackup(services: Services, { data }: Backup): Promi
     return meals;
   });
 
-  const restoredMealIds = new Set(data.mealAnalyses.map((meal) => meal.id));
-  for (const { id, photoUri } of previousMeals) {
-    if (photoUri !== null && !restoredMealIds.has(id)) await services.fileStorage.deletePhoto(photoUri);
+  try {
+    await synchronizeDevice(services, data, previousMeals);
+    return 'complete';
+  } catch {
+    return 'dataOnly';
   }
-  if (data.reminders.some((reminder) => reminder.enabled)) await services.reminderScheduler.requestPermission();
-  await reconcileReminders(services);
 }

@@ -13,6 +13,7 @@ import { isWeeklyTargetDue, recomputeWeeklyTarget } from '@/domain/stages/weekly
 
 import type { CoreServices } from '../interfaces';
 import { ensureWeeklyReview } from '../reviews/ensureWeeklyReview';
+import { logExpiredWorkout } from '../training/workout';
 
 import type { PlanContext } from './planContext';
 
@@ -61,13 +62,14 @@ function advanceTargets(context: PlanContext): PlanContext {
   return { ...context, plan: { ...(isTargetDue ? recomputeWeeklyTarget(plan, trendKg) : plan), sessionsPerWeek } };
 }
 
-/** Stores everything that has come due: the plan day, stage changes, the weekly review and the target. Idempotent. */
+/** Stores everything that has come due: the plan day, a workout log, stage changes, the review and the target. Idempotent. */
 export async function advancePlan(
   tx: Transaction,
   services: CoreServices,
   event: PlanEvent = 'open',
 ): Promise<PlanContext> {
   const storedContext = await advanceDate(tx, services);
+  await logExpiredWorkout(tx, storedContext.plan.currentDate);
   const stagedContext = await advanceStage(tx, storedContext, event);
   const context = advanceTargets(await ensureWeeklyReview(tx, stagedContext));
   if (JSON.stringify(context.plan) !== JSON.stringify(storedContext.plan)) await upsertPlan(tx, context.plan);

@@ -2,9 +2,15 @@ import { upsertPlan } from '@/db/planRepository';
 import { listStageChanges } from '@/db/stageChangeRepository';
 import { canChangeRate, type Access } from '@/domain/access';
 import type { PlateauSummary } from '@/domain/reviews/plateauChange';
-import { buildStageTimeline, type StageTimelineEntry } from '@/domain/stages/stageTimeline';
+import {
+  buildStageTimeline,
+  getStageStartDate,
+  getStageWeekNumber,
+  type StageTimelineEntry,
+} from '@/domain/stages/stageTimeline';
 import { recomputeWeeklyTarget } from '@/domain/stages/weeklyTarget';
 import { buildSession, USUAL_SESSION_MODIFIERS } from '@/domain/training/buildSession';
+import type { LocalDate } from '@/types/calendar';
 import type { Plan } from '@/types/plan';
 import type { Profile } from '@/types/profile';
 
@@ -20,6 +26,8 @@ export interface StageOverview {
   access: Access;
   trendKg: number;
   timeline: StageTimelineEntry[];
+  stageStartDate: LocalDate;
+  stageWeekNumber: number;
   sessionDurationMinutes: number;
   /** Set during a plateau review, on premium. */
   plateauSummary: PlateauSummary | null;
@@ -36,6 +44,8 @@ export function loadStageOverview(services: CoreServices): Promise<StageOverview
       access,
       trendKg,
       timeline: buildStageTimeline(plan, stageChanges),
+      stageStartDate: getStageStartDate(plan.stage, plan, stageChanges),
+      stageWeekNumber: getStageWeekNumber(plan, stageChanges),
       sessionDurationMinutes: buildSession(0, training.sessionInputs, USUAL_SESSION_MODIFIERS).durationMinutes,
       plateauSummary: hasPlateauSummary ? await loadPlateauSummary(tx, plan.stageStartedAt) : null,
     };

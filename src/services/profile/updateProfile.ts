@@ -1,6 +1,7 @@
 import { upsertProfile } from '@/db/profileRepository';
 import { listReminders, upsertReminder } from '@/db/reminderRepository';
 import { applyProfileChange } from '@/domain/reminders/reminderPresets';
+import { getTriggerLimitError } from '@/domain/reminders/reminderValidation';
 import { assertValid, getProfileError } from '@/domain/validation';
 import type { ProfileAnswers } from '@/types/profile';
 
@@ -23,6 +24,8 @@ export async function updateProfile(services: Services, { answers, isGoalSaved }
     for (const reminder of await listReminders(tx)) {
       await upsertReminder(tx, applyProfileChange(reminder, profile, answers));
     }
+    // A training reminder follows the training days, so it can gain triggers.
+    assertValid(getTriggerLimitError(await listReminders(tx)));
   });
   await reconcileReminders(services);
 }

@@ -73,6 +73,15 @@ it('moves a reminder for the training days when those change', async () => {
   expect(await services.reminderScheduler.listScheduledIds()).toEqual(['id:2', 'id:6']);
 });
 
+it('refuses training days that would take a following reminder past the trigger limit', async () => {
+  const services = await createOnboardedServices({ trainingWeekdays: [3] });
+  await saveReminder(services, buildDraft({ id: 'training', destination: 'train', weekdays: [3] }));
+  for (let index = 0; index < 59; index += 1) await saveReminder(services, buildDraft({ id: `daily-${index}` }));
+  const answers = buildProfileAnswers({ trainingWeekdays: [1, 3] });
+
+  await expect(updateProfile(services, { answers, isGoalSaved: false })).rejects.toThrow('more reminders');
+});
+
 it('keeps an unchanged reminder scheduled when scheduling it again fails', async () => {
   const services = await createOnboardedServices();
   await saveReminder(services, buildDraft({ time: '16:00' }));

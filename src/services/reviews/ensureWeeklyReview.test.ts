@@ -24,7 +24,7 @@ it('makes the adjustment the focus of the following week', async () => {
   expect((await loadTodayOverview(services)).dayPlan.weeklyFocusId).toBe('sleep');
 });
 
-it('follows the stage’s themes on the free tier', async () => {
+it('follows the stage’s weekly focuses on the free tier', async () => {
   const services = await replayFirstWeek({ checkIn: buildCheckIn({ sleepHours: 6 }) }, { premium: false });
 
   expect((await loadTodayOverview(services)).dayPlan.weeklyFocusId).toBe('easyMovement');

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { readUserData } from '@/db/userDataRepository';
 import { checkInArbitrary, PROPERTY_SEED } from '@test/arbitraries';
 import { buildCheckIn, buildDays, buildScenario, getDate, MONDAY } from '@test/builders';
 import { createOnboardedServices, createServicesWithHistory } from '@test/testServices';
@@ -43,7 +44,8 @@ it('writes a completion to the date on screen after the plan day has turned', as
 
   await setCompletion(services, { date: MONDAY, actionId: habitItem.id, isDone: true });
 
-  expect((await loadTodayOverview(services)).dayPlan.items).toMatchObject([{ id: habitItem.id, done: false }]);
+  const { completions } = await services.database.runTransaction(readUserData);
+  expect(completions).toMatchObject([{ date: MONDAY, actionId: habitItem.id }]);
 });
 
 it('shows one item on the free tier and counts the others', async () => {

@@ -1,9 +1,9 @@
 import { getActiveSessions } from '@/db/activeSessionRepository';
 import { getPreferences } from '@/db/preferencesRepository';
-import { findLatestStageChange, markStageChangeAcknowledged } from '@/db/stageChangeRepository';
+import { listStageChanges, markStageChangeAcknowledged } from '@/db/stageChangeRepository';
 import { selectVisibleItems } from '@/domain/access';
 import { findSafetyConcern, type SafetyConcern } from '@/domain/safety';
-import { isAnnouncementDue } from '@/domain/stages/stageTimeline';
+import { getStageWeekNumber, isAnnouncementDue } from '@/domain/stages/stageTimeline';
 import type { CheckInAnswers } from '@/types/checkIn';
 import type { Completion, DayPlan } from '@/types/dayPlan';
 import type { Plan, StageChange } from '@/types/plan';
@@ -17,6 +17,7 @@ import { ensureDayPlan } from './ensureDayPlan';
 export interface TodayOverview {
   profile: Profile;
   plan: Plan;
+  stageWeekNumber: number;
   trendKg: number;
   lastWeightKg: number;
   /** Its items are those that the user's tier sees. */
@@ -36,12 +37,13 @@ export interface TodayOverview {
 export function loadTodayOverview(services: CoreServices): Promise<TodayOverview> {
   return runWithPlan(services, async (tx, context) => {
     const { profile, plan, access, points, trendKg } = context;
-    const [{ inputs, dayPlan, completions }, stageChange, preferences, { walk, workout }] = await Promise.all([
-      ensureDayPlan(tx, context),
-      findLatestStageChange(tx),
+    const [stageChanges, preferences, { walk, workout }] = await Promise.all([
+      listStageChanges(tx),
       getPreferences(tx),
       getActiveSessions(tx),
     ]);
+    const { inputs, dayPlan, completions } = await ensureDayPlan(tx, context);
+    const stageChange = stageChanges.at(-1);
 
     const isDone = (actionId: string): boolean => completions.some((completion) => completion.actionId === actionId);
     const items = selectVisibleItems(dayPlan.items, access).map((item) => ({ ...item, done: isDone(item.id) }));
@@ -50,6 +52,7 @@ export function loadTodayOverview(services: CoreServices): Promise<TodayOverview
     return {
       profile,
       plan,
+      stageWeekNumber: getStageWeekNumber(plan, stageChanges),
       trendKg,
       lastWeightKg: points.at(-1)?.weightKg ?? profile.startWeightKg,
       dayPlan: { ...dayPlan, items, isPriorityDone: isDone(dayPlan.priorityId) },

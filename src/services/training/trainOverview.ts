@@ -1,3 +1,4 @@
+import { getActiveSessions } from '@/db/activeSessionRepository';
 import type { Transaction } from '@/db/database';
 import { findDayPlan } from '@/db/dayPlanRepository';
 import { findWorkoutLog, listLatestWorkoutLogs } from '@/db/workoutLogRepository';
@@ -15,7 +16,6 @@ import { runWithPlan } from '../plan/advancePlan';
 import type { PlanContext } from '../plan/planContext';
 
 import { loadTrainingContext } from './trainingContext';
-import { resolveActiveWorkout } from './workout';
 
 export interface WeekSession extends ScheduledSession {
   session: Session;
@@ -39,7 +39,7 @@ export interface SessionOverview {
   activeWorkout: ActiveWorkout | null;
 }
 
-/** A session is also short when Today shows its smaller version. */
+/** A session is also short when Today shows its reducedVariant. */
 async function loadModifiers(
   tx: Transaction,
   { plan, profile }: PlanContext,
@@ -54,7 +54,7 @@ async function loadModifiers(
 export function loadTrainOverview(services: CoreServices): Promise<TrainOverview> {
   return runWithPlan(services, async (tx, context) => {
     const planDate = context.plan.currentDate;
-    const activeWorkout = await resolveActiveWorkout(tx, planDate);
+    const { workout: activeWorkout } = await getActiveSessions(tx);
     const { checkIn, scheduledSessions, sessionInputs } = await loadTrainingContext(tx, context);
     const modifiers = await loadModifiers(tx, context, checkIn);
     const weekSessions = scheduledSessions.map((scheduled) => ({
@@ -73,7 +73,7 @@ export function loadTrainOverview(services: CoreServices): Promise<TrainOverview
 export function loadSessionOverview(services: CoreServices, requestedIndex?: number): Promise<SessionOverview> {
   return runWithPlan(services, async (tx, context) => {
     const planDate = context.plan.currentDate;
-    const activeWorkout = await resolveActiveWorkout(tx, planDate);
+    const { workout: activeWorkout } = await getActiveSessions(tx);
     const { checkIn, scheduledSessions, sessionInputs } = await loadTrainingContext(tx, context);
     const modifiers = await loadModifiers(tx, context, checkIn);
     const sessionIndex = requestedIndex ?? findNextSession(scheduledSessions, planDate)?.sessionIndex ?? 0;

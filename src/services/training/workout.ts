@@ -31,12 +31,10 @@ async function logStoredWorkout(tx: Transaction): Promise<WorkoutLog | null> {
   return insertWorkoutLog(tx, log);
 }
 
-/** Returns the workout in progress. One from before the previous plan day is logged and no longer offered. */
-export async function resolveActiveWorkout(tx: Transaction, planDate: LocalDate): Promise<ActiveWorkout | null> {
+/** Ends a workout from before the previous plan day. */
+export async function logExpiredWorkout(tx: Transaction, planDate: LocalDate): Promise<void> {
   const { workout } = await getActiveSessions(tx);
-  if (!workout || workout.date >= shiftDate(planDate, -1)) return workout;
-  await logStoredWorkout(tx);
-  return null;
+  if (workout && workout.date < shiftDate(planDate, -1)) await logStoredWorkout(tx);
 }
 
 /** An unfinished earlier workout is logged first, so that its sets are kept. */
@@ -60,14 +58,19 @@ export function loadWorkoutPlayerInputs({ database }: CoreServices): Promise<Wor
   });
 }
 
+/** Does nothing once the stored workout has been logged, so that it is not logged twice. */
+async function updateStoredWorkout(tx: Transaction, workout: ActiveWorkout): Promise<void> {
+  if ((await getActiveSessions(tx)).workout) await updateActiveSessions(tx, { workout });
+}
+
 export function saveWorkout({ database }: CoreServices, workout: ActiveWorkout): Promise<void> {
-  return database.runTransaction((tx) => updateActiveSessions(tx, { workout }));
+  return database.runTransaction((tx) => updateStoredWorkout(tx, workout));
 }
 
 /** Does nothing when no workout is stored, so finishing twice logs once. */
 export function finishWorkout({ database }: CoreServices, workout: ActiveWorkout): Promise<WorkoutLog | null> {
   return database.runTransaction(async (tx) => {
-    if ((await getActiveSessions(tx)).workout) await updateActiveSessions(tx, { workout });
+    await updateStoredWorkout(tx, workout);
     return logStoredWorkout(tx);
   });
 }

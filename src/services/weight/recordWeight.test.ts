@@ -1,7 +1,8 @@
-import { getDate } from '@test/builders';
+import { buildProfileAnswers, getDate } from '@test/builders';
 import { createOnboardedServices } from '@test/testServices';
 
 import { loadProfile } from '../profile/loadProfile';
+import { updateProfile } from '../profile/updateProfile';
 
 import { loadWeightEntryPage } from './progressOverview';
 import { recordWeight, removeWeightEntry, restoreWeightEntry } from './recordWeight';
@@ -90,4 +91,14 @@ it('corrects the start weight when the onboarding entry is edited', async () => 
   await recordWeight(services, { entryId: id, date, weightKg: 78, isConfirmed: false });
 
   expect((await loadProfile(services)).startWeightKg).toBe(78);
+});
+
+it('keeps an edited start weight when only the date of the onboarding entry is edited', async () => {
+  const services = await createOnboardedServices();
+  const [{ id, weightKg }] = await loadWeightEntryPage(services, 0);
+  await updateProfile(services, { answers: buildProfileAnswers({ startWeightKg: 90 }), isGoalSaved: false });
+
+  await recordWeight(services, { entryId: id, date: getDate(-1), weightKg, isConfirmed: false });
+
+  expect((await loadProfile(services)).startWeightKg).toBe(90);
 });

@@ -57,8 +57,8 @@ export function recordWeight(services: CoreServices, submission: WeightSubmissio
     const editedEntry = entryId === undefined ? null : await findWeightEntry(tx, entryId);
     await upsertWeightEntry(tx, { createdAt: now.toISOString(), ...editedEntry, date, weightKg });
     await refreshTrend(tx, editedEntry && editedEntry.date < date ? editedEntry.date : date);
-    const isOnboardingEntry = editedEntry?.createdAt === profile.createdAt;
-    if (isOnboardingEntry) await upsertProfile(tx, { ...profile, startWeightKg: weightKg });
+    const correctsStartWeight = editedEntry?.createdAt === profile.createdAt && editedEntry.weightKg !== weightKg;
+    if (correctsStartWeight) await upsertProfile(tx, { ...profile, startWeightKg: weightKg });
 
     const { plan, points } = await advancePlan(tx, services, editedEntry ? 'open' : 'weighIn');
     if (editedEntry) return { status: 'saved', message: 'Your entry and your trend are updated.' };

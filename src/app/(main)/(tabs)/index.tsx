@@ -28,7 +28,7 @@ export default function TodayScreen(): ReactElement {
       <TabHeader
         caption={`${formatWeekday(dayPlan.date)}, ${formatDate(dayPlan.date, 'dayMonth', locale)}`}
         title="Today"
-        trailing={<StageBadge plan={plan} />}
+        trailing={<StageBadge stage={plan.stage} weekNumber={today.stageWeekNumber} />}
       />
       {checkIn ? <CheckInSummary checkIn={checkIn} cycleEnabled={profile.cycleEnabled} /> : <CheckInPrompt />}
       <PriorityCard dayPlan={dayPlan} isInProgress={today.isPriorityInProgress} />

@@ -35,7 +35,7 @@ export default function RestScreen(): ReactElement {
               color={colors.sleep}
               title={title}
               caption={`${durationMinutes} minutes · ${occasion}`}
-              onPress={() => router.push(`/wind-down/${id}`)}
+              onPress={() => router.navigate(`/wind-down/${id}`)}
             />
           ))}
         </ListCard>
@@ -46,7 +46,7 @@ export default function RestScreen(): ReactElement {
           color={colors.textSecondary}
           title="A low volume is best"
           caption="What’s known about noise and sleep"
-          onPress={() => router.push('/sources/noise')}
+          onPress={() => router.navigate('/sources/noise')}
         />
       </ListCard>
     </Screen>

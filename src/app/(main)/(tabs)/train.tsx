@@ -38,7 +38,7 @@ export default function TrainScreen(): ReactElement {
         <ListRow
           title={log.name}
           caption={`${formatRelativeDate(log.date, overview.planDate, locale)} · ${formatCount(countLoggedSets(log), 'set')}`}
-          onPress={() => router.push(`/workout/logs/${log.id}`)}
+          onPress={() => router.navigate(`/workout/logs/${log.id}`)}
         />
       )}
       emptyState={

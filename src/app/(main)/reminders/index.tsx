@@ -24,7 +24,9 @@ export default function ReminderListScreen(): ReactElement {
   const now = useNow(15_000);
   const overview = useReminders();
   const { mutate: removeReminder } = useRemoveReminder();
-  const addButton = <IconButton icon={PlusIcon} label="Add a reminder" onPress={() => router.push('/reminders/new')} />;
+  const addButton = (
+    <IconButton icon={PlusIcon} label="Add a reminder" onPress={() => router.navigate('/reminders/new')} />
+  );
   const header = <ScreenHeader title="Reminders" trailing={addButton} />;
 
   if (!overview?.profile) return <Screen header={header} />;

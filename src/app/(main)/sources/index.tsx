@@ -34,7 +34,7 @@ export default function SourceNoteListScreen(): ReactElement {
                   color={color}
                   title={note.topic}
                   caption={topics ? note.takeaway : EVIDENCE_STRENGTH_LABELS[note.evidenceStrength]}
-                  onPress={() => router.push(`/sources/${note.id}`)}
+                  onPress={() => router.navigate(`/sources/${note.id}`)}
                 />
               ))}
             </ListCard>

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 
 import { WindDownSession } from '@/components/rest/WindDownSession';
 import { Screen } from '@/components/ui/Screen';
@@ -10,8 +10,8 @@ import { WIND_DOWN_IDS } from '@/types/rest';
 /** A windDownId that is not in the catalogue, such as `today`, selects the wind-down of the day's plan. */
 export default function WindDownScreen(): ReactElement {
   const { windDownId } = useLocalSearchParams<{ windDownId: string }>();
-  // A key of its own loads the plan afresh: after a notification tap, Today's cached plan can be a day old.
-  const today = useServiceQuery(['windDownDay'], loadTodayOverview);
+  // A key for each mount loads the plan afresh: after a notification tap, a cached plan can be a day old.
+  const today = useServiceQuery(['windDownDay', useId()], loadTodayOverview);
 
   if (!today) return <Screen isDim />;
   return (
