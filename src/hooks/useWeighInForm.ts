@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -32,12 +33,13 @@ interface WeighInForm {
   cancelConfirmation: () => void;
 }
 
-function showSavedWeight(result: RecordWeightResult): void {
+function showSavedWeight(result: RecordWeightResult, currentPath: string): void {
   if (result.status !== 'saved') return;
   triggerHaptic('success');
   setWeighInMessage(result.message);
   closeSheet();
-  navigateToTab('/progress');
+  // Navigating renders every mounted tab again, also when the destination is already shown.
+  if (currentPath !== '/progress') navigateToTab('/progress');
 }
 
 export function useWeighInForm(defaults: WeighInDefaults, units: WeightUnit): WeighInForm {
@@ -45,8 +47,9 @@ export function useWeighInForm(defaults: WeighInDefaults, units: WeightUnit): We
   const { control } = useForm({ defaultValues: { weightText: defaultText, date: defaults.date } });
   const { value: weightText, onChange: changeWeightText } = useController({ control, name: 'weightText' }).field;
   const { value: date, onChange: setDate } = useController({ control, name: 'date' }).field;
+  const currentPath = usePathname();
   const mutation = useServiceMutation(recordWeight, {
-    onSuccess: showSavedWeight,
+    onSuccess: (result) => showSavedWeight(result, currentPath),
     isErrorInline: true,
     isExclusive: true,
   });

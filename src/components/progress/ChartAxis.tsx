@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -17,7 +17,7 @@ interface ChartAxisProps {
 }
 
 /** The date labels and the legend below the chart. */
-export function ChartAxis({ chart }: ChartAxisProps): ReactElement {
+export const ChartAxis = memo(function ChartAxis({ chart }: ChartAxisProps): ReactElement {
   const { locale } = useServices();
   const { startDate, endDate } = chart.range;
   const dayCount = countDaysBetween(startDate, endDate);
@@ -49,7 +49,7 @@ export function ChartAxis({ chart }: ChartAxisProps): ReactElement {
       </Row>
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   dates: { paddingLeft: spacing.lg },

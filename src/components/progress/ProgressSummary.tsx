@@ -1,12 +1,11 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
 
 import { describeMaintenanceRange } from '@/components/path/stageDescriptions';
 import { STAGE_ICONS } from '@/components/path/stageIcons';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
-import { CheckIcon, PlusIcon } from '@/components/ui/icons';
+import { PlusIcon } from '@/components/ui/icons';
 import { IllustratedCard } from '@/components/ui/IllustratedCard';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -15,23 +14,20 @@ import { TabHeader } from '@/components/ui/TabHeader';
 import { STAGE_LABELS } from '@/constants/labels';
 import type { ProgressOverview } from '@/services/weight/progressOverview';
 import { openSheet } from '@/stores/sheetStore';
-import { setWeighInMessage, useWeighInMessageStore } from '@/stores/weighInMessageStore';
 import { formatWeight } from '@/utils/units';
 
 import { ReviewSection } from './ReviewSection';
 import { SafetyCard } from './SafetyCard';
 import { TrendCard } from './TrendCard';
+import { WeighInBanner } from './WeighInBanner';
 
 interface ProgressSummaryProps {
   overview: ProgressOverview;
 }
 
 /** Everything on Progress above the list of entries. */
-export function ProgressSummary({ overview }: ProgressSummaryProps): ReactElement {
+export const ProgressSummary = memo(function ProgressSummary({ overview }: ProgressSummaryProps): ReactElement {
   const { profile, plan, latestPoint, fourWeekTrend, safetyConcern, isAboveRange } = overview;
-  const weighInMessage = useWeighInMessageStore((state) => state.message);
-
-  useFocusEffect(useCallback(() => () => setWeighInMessage(null), []));
 
   return (
     <>
@@ -44,7 +40,7 @@ export function ProgressSummary({ overview }: ProgressSummaryProps): ReactElemen
         title="Progress"
         trailing={<Button isCompact icon={PlusIcon} label="Weigh in" onPress={() => openSheet('weighIn')} />}
       />
-      {weighInMessage !== null && <Banner icon={CheckIcon} message={weighInMessage} />}
+      <WeighInBanner />
       {safetyConcern && <SafetyCard concern={safetyConcern} />}
       {latestPoint ? (
         <TrendCard trendKg={latestPoint.trendKg} fourWeekTrend={fourWeekTrend} units={profile.units} />
@@ -85,4 +81,4 @@ export function ProgressSummary({ overview }: ProgressSummaryProps): ReactElemen
       {latestPoint && <Section title="Entries" />}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
@@ -35,7 +35,11 @@ function describeDifference(differenceKg: number | null, units: WeightUnit): str
   return `That’s ${formatWeight(Math.abs(differenceKg), units)} from your trend. Just checking it isn’t a typo.`;
 }
 
-export function WeighInForm({ units, lastWeightKg, editedEntry }: WeighInFormProps): ReactElement {
+export const WeighInForm = memo(function WeighInForm({
+  units,
+  lastWeightKg,
+  editedEntry,
+}: WeighInFormProps): ReactElement {
   const today = useCalendarDate();
   const form = useWeighInForm(editedEntry ?? { date: today, weightKg: lastWeightKg }, units);
   const removeEntry = useRemoveWeightEntry();
@@ -108,7 +112,7 @@ export function WeighInForm({ units, lastWeightKg, editedEntry }: WeighInFormPro
       </ListCard>
     </SheetContent>
   );
-}
+});
 
 const styles = StyleSheet.create({
   input: { minHeight: 80, fontFamily: fonts.extraBold, fontSize: 38, textAlign: 'center' },

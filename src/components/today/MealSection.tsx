@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { CameraIcon } from '@/components/ui/icons';
 import { ListCard } from '@/components/ui/ListCard';
@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { colors } from '@/constants/theme';
 
-export function MealSection(): ReactElement {
+export const MealSection = memo(function MealSection(): ReactElement {
   return (
     <Section title="Meals" action={{ label: 'Journal', onPress: () => router.navigate('/meals') }}>
       <ListCard>
@@ -21,4 +21,4 @@ export function MealSection(): ReactElement {
       </ListCard>
     </Section>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { STAGE_ICONS } from '@/components/path/stageIcons';
@@ -14,7 +14,7 @@ interface StageBadgeProps {
   weekNumber: number;
 }
 
-export function StageBadge({ stage, weekNumber }: StageBadgeProps): ReactElement {
+export const StageBadge = memo(function StageBadge({ stage, weekNumber }: StageBadgeProps): ReactElement {
   const stageLabel = STAGE_LABELS[stage];
   const hasWeekNumber = stage === 'adaptation' || stage === 'activeLoss';
   const label = hasWeekNumber ? `${stageLabel} · week ${weekNumber}` : stageLabel;
@@ -24,7 +24,7 @@ export function StageBadge({ stage, weekNumber }: StageBadgeProps): ReactElement
       <Chip icon={STAGE_ICONS[stage]} label={label} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
