@@ -54,8 +54,12 @@ export function formatRelativeDate(date: LocalDate, today: LocalDate, locale: Lo
   return `${formatWeekday(date)}, ${formatDate(date, 'shortDayMonth', locale)}`;
 }
 
+export function formatShortDateInContext(date: LocalDate, today: LocalDate, locale: LocaleSettings): string {
+  return formatDate(date, isSameYear(date, today) ? 'shortDayMonth' : 'dayMonthYear', locale);
+}
+
 export function formatDateRange({ startDate, endDate }: DateRange, today: LocalDate, locale: LocaleSettings): string {
-  const endText = formatDate(endDate, isSameYear(endDate, today) ? 'shortDayMonth' : 'dayMonthYear', locale);
+  const endText = formatShortDateInContext(endDate, today, locale);
   return startDate === endDate ? endText : `${formatDate(startDate, 'shortDayMonth', locale)} to ${endText}`;
 }
 

@@ -145,6 +145,15 @@ it('shows a stage change on Today only until it is acknowledged', async () => {
   expect(screen.queryByText('Active loss begins')).toBeNull();
 });
 
+it('shows the range in place of the four-week change in maintenance', async () => {
+  const days = buildDays(30, (dayIndex) => ({ weightKg: 80 - dayIndex * 0.05 }));
+
+  await renderApp(await createServicesWithHistory(buildScenario(days, { goalWeightKg: 78.5 })), '/progress');
+
+  expect(await screen.findByText('In your range')).toBeVisible();
+  expect(screen.queryByText(/in 4 weeks/)).toBeNull();
+});
+
 it('returns from maintenance to active loss through the offer on Progress', async () => {
   const days = buildDays(9, (dayIndex) => ({ weightKg: dayIndex < 2 ? 62.5 : 65 }));
   await renderApp(await createServicesWithHistory(buildScenario(days, { startWeightKg: 62.5 })), '/progress');

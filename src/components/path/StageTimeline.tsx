@@ -12,7 +12,7 @@ import type { StageTimelineEntry } from '@/domain/stages/stageTimeline';
 import type { StageOverview } from '@/services/plan/stageOverview';
 import type { Stage } from '@/types/plan';
 import type { LocaleSettings } from '@/types/preferences';
-import { formatDateInContext, formatDateRange } from '@/utils/dateFormat';
+import { formatShortDateInContext, formatDateRange } from '@/utils/dateFormat';
 import { formatWeight } from '@/utils/units';
 
 import { CurrentStageCard } from './CurrentStageCard';
@@ -25,7 +25,7 @@ interface StageTimelineProps {
 function describeEntry(entry: StageTimelineEntry, overview: StageOverview, locale: LocaleSettings): string {
   const { plan, profile, stageStartDate, stageWeekNumber } = overview;
   if (entry.isCurrent) {
-    return `You are here · week ${stageWeekNumber}, from ${formatDateInContext(stageStartDate, plan.currentDate, locale)}`;
+    return `You are here · week ${stageWeekNumber}, from ${formatShortDateInContext(stageStartDate, plan.currentDate, locale)}`;
   }
   if (entry.completedRange) return formatDateRange(entry.completedRange, plan.currentDate, locale);
 

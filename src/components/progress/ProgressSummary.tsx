@@ -27,7 +27,7 @@ interface ProgressSummaryProps {
 
 /** Everything on Progress above the list of entries. */
 export const ProgressSummary = memo(function ProgressSummary({ overview }: ProgressSummaryProps): ReactElement {
-  const { profile, plan, latestPoint, fourWeekTrend, safetyConcern, isAboveRange } = overview;
+  const { profile, plan, latestPoint, fourWeekTrend, safetyConcern, isWithinRange, isAboveRange } = overview;
 
   return (
     <>
@@ -43,7 +43,12 @@ export const ProgressSummary = memo(function ProgressSummary({ overview }: Progr
       <WeighInBanner />
       {safetyConcern && <SafetyCard concern={safetyConcern} />}
       {latestPoint ? (
-        <TrendCard trendKg={latestPoint.trendKg} fourWeekTrend={fourWeekTrend} units={profile.units} />
+        <TrendCard
+          trendKg={latestPoint.trendKg}
+          fourWeekTrend={fourWeekTrend}
+          isWithinRange={isWithinRange}
+          units={profile.units}
+        />
       ) : (
         <HeroCard
           scene="trend"

@@ -7,7 +7,6 @@ import { Column } from '@/components/ui/Column';
 import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
 import { sizes, spacing } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
-import type { FourWeekTrend } from '@/domain/trend/trendDirection';
 import type { ChartRangeName, ChartRow } from '@/domain/trend/weightChart';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
 import { loadWeightChart, type WeightChartData } from '@/services/weight/progressOverview';
@@ -17,7 +16,7 @@ import { formatDateInContext } from '@/utils/dateFormat';
 import { formatWeight } from '@/utils/units';
 
 import { ChartAxis } from './ChartAxis';
-import { TrendReadout } from './TrendReadout';
+import { TrendReadout, type TrendReadoutProps } from './TrendReadout';
 import { CHART_HEIGHT, WeightChart } from './WeightChart';
 
 const RANGE_OPTIONS: SegmentOption<ChartRangeName>[] = [
@@ -27,11 +26,7 @@ const RANGE_OPTIONS: SegmentOption<ChartRangeName>[] = [
   { value: 'all', label: 'All' },
 ];
 
-interface TrendCardProps {
-  trendKg: number;
-  fourWeekTrend: FourWeekTrend | null;
-  units: WeightUnit;
-}
+type TrendCardProps = Omit<TrendReadoutProps, 'selectedRow'>;
 
 function summarizeChart({ rows, range }: WeightChartData, units: WeightUnit, locale: LocaleSettings): string {
   const trendRows = rows.flatMap(({ date, trendKg }) => (trendKg === null ? [] : [{ date, trendKg }]));
@@ -43,7 +38,8 @@ function summarizeChart({ rows, range }: WeightChartData, units: WeightUnit, loc
   return `Weight chart. Your trend was ${phrases.join(' and ')}.`;
 }
 
-export const TrendCard = memo(function TrendCard({ trendKg, fourWeekTrend, units }: TrendCardProps): ReactElement {
+export const TrendCard = memo(function TrendCard(props: TrendCardProps): ReactElement {
+  const { units } = props;
   const { locale } = useServices();
   const [rangeName, setRangeName] = useState<ChartRangeName>('fourWeeks');
   const [selectedRow, setSelectedRow] = useState<ChartRow | null>(null);
@@ -54,7 +50,7 @@ export const TrendCard = memo(function TrendCard({ trendKg, fourWeekTrend, units
   return (
     <Card style={styles.card}>
       <Column>
-        <TrendReadout trendKg={trendKg} fourWeekTrend={fourWeekTrend} selectedRow={selectedRow} units={units} />
+        <TrendReadout {...props} selectedRow={selectedRow} />
         <Column isCentered style={styles.plot}>
           {chart?.rows.length === 0 && (
             <AppText isCentered>No entries in this range. Weigh in, or choose a longer one.</AppText>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Chip, type ChipProps } from '@/components/ui/Chip';
 import { Column } from '@/components/ui/Column';
-import { MoveRightIcon, ScaleIcon, TrendingDownIcon, TrendingUpIcon } from '@/components/ui/icons';
+import { CheckIcon, MoveRightIcon, ScaleIcon, TrendingDownIcon, TrendingUpIcon } from '@/components/ui/icons';
 import { Row } from '@/components/ui/Row';
 import { colors } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
@@ -15,9 +15,11 @@ import type { WeightUnit } from '@/types/profile';
 import { formatDateInContext } from '@/utils/dateFormat';
 import { formatWeight, formatWeightChange, formatWeightValue } from '@/utils/units';
 
-interface TrendReadoutProps {
+export interface TrendReadoutProps {
   trendKg: number;
   fourWeekTrend: FourWeekTrend | null;
+  /** True in maintenance while the trend is inside its range. The range then replaces the four-week change. */
+  isWithinRange: boolean;
   /** The day under the user's finger on the chart. */
   selectedRow: ChartRow | null;
   units: WeightUnit;
@@ -30,7 +32,8 @@ function describeFourWeekTrend({ changeKg, direction }: FourWeekTrend, units: We
   return { icon: changeKg < 0 ? TrendingDownIcon : TrendingUpIcon, label, color };
 }
 
-export function TrendReadout({ trendKg, fourWeekTrend, selectedRow, units }: TrendReadoutProps): ReactElement {
+export function TrendReadout(props: TrendReadoutProps): ReactElement {
+  const { trendKg, fourWeekTrend, isWithinRange, selectedRow, units } = props;
   const { locale } = useServices();
   const today = useCalendarDate();
   const displayedKg = selectedRow ? selectedRow.trendKg : trendKg;
@@ -55,7 +58,8 @@ export function TrendReadout({ trendKg, fourWeekTrend, selectedRow, units }: Tre
             {units}
           </AppText>
         </Row>
-        {fourWeekTrend && <Chip {...describeFourWeekTrend(fourWeekTrend, units)} />}
+        {isWithinRange && <Chip icon={CheckIcon} label="In your range" />}
+        {!isWithinRange && fourWeekTrend && <Chip {...describeFourWeekTrend(fourWeekTrend, units)} />}
       </Row>
     </Column>
   );

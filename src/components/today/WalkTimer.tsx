@@ -11,6 +11,7 @@ import { PauseIcon, PlayIcon } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { colors, spacing } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useNow } from '@/hooks/useNow';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
 import { finishWalk, saveWalk, type WalkOverview } from '@/services/today/walk';
@@ -21,6 +22,7 @@ import { getElapsedMs, isStopwatchRunning, toggleStopwatch } from '@/utils/stopw
 
 export function WalkTimer({ walk, title, detail, durationMinutes }: WalkOverview): ReactElement {
   const nowMs = useNow(250).getTime();
+  const isShortWindow = useIsShortWindow();
   const { mutate: updateWalk } = useServiceMutation(saveWalk);
   const finishMutation = useServiceMutation(finishWalk, { onSuccess: navigateBack });
   const durationSeconds = durationMinutes * 60;
@@ -45,6 +47,14 @@ export function WalkTimer({ walk, title, detail, durationMinutes }: WalkOverview
       }
     >
       <Column gap="lg" isCentered style={styles.timer}>
+        {isShortWindow && (
+          <Column gap="xs" isCentered>
+            <AppText variant="heading" role="heading" isCentered>
+              {title}
+            </AppText>
+            <AppText isCentered>{detail}</AppText>
+          </Column>
+        )}
         <CountdownRing
           durationSeconds={durationSeconds}
           remainingSeconds={remainingSeconds}
@@ -66,7 +76,7 @@ export function WalkTimer({ walk, title, detail, durationMinutes }: WalkOverview
           </>
         )}
       </Column>
-      <HeroCard scene="walk" label="Your one priority" title={title} body={detail} />
+      {!isShortWindow && <HeroCard scene="walk" label="Your one priority" title={title} body={detail} />}
     </Screen>
   );
 }

@@ -30,6 +30,11 @@ export function getMaintenanceRange(goalWeightKg: number, heightCm: number): Mai
   };
 }
 
+export function isWithinMaintenanceRange(trendKg: number, goalWeightKg: number, heightCm: number): boolean {
+  const { lowerKg, upperKg } = getMaintenanceRange(goalWeightKg, heightCm);
+  return trendKg >= lowerKg && trendKg < upperKg;
+}
+
 export function isAboveMaintenanceRange(trendKg: number, goalWeightKg: number): boolean {
   return trendKg >= goalWeightKg + REGAIN_THRESHOLD_KG;
 }

@@ -5,7 +5,7 @@ import { listLatestWeightEntries } from '@/db/weightEntryRepository';
 import type { Access } from '@/domain/access';
 import { listPeriods } from '@/domain/cycle';
 import { findSafetyConcern, type SafetyConcern } from '@/domain/safety';
-import { isAboveMaintenanceRange } from '@/domain/stages/maintenance';
+import { isAboveMaintenanceRange, isWithinMaintenanceRange } from '@/domain/stages/maintenance';
 import { computeFourWeekTrend, findCurrentPoint, type FourWeekTrend } from '@/domain/trend/trendDirection';
 import {
   buildChartRows,
@@ -36,6 +36,7 @@ export interface ProgressOverview {
   latestPoint: TrendPoint | null;
   fourWeekTrend: FourWeekTrend | null;
   safetyConcern: SafetyConcern | null;
+  isWithinRange: boolean;
   isAboveRange: boolean;
   latestReview: WeeklyReview | null;
   missingReviewEntryCount: number;
@@ -56,6 +57,8 @@ export function loadProgressOverview(services: CoreServices): Promise<ProgressOv
     latestPoint: points.at(-1) ?? null,
     fourWeekTrend: computeFourWeekTrend(points, toLocalDate(now)),
     safetyConcern: findSafetyConcern(points, profile.heightCm, toLocalDate(now)),
+    isWithinRange:
+      plan.stage === 'maintenance' && isWithinMaintenanceRange(trendKg, profile.goalWeightKg, profile.heightCm),
     isAboveRange:
       plan.stage === 'maintenance' && points.length > 0 && isAboveMaintenanceRange(trendKg, profile.goalWeightKg),
     latestReview,
