@@ -18,6 +18,7 @@ test('a session', async ({ page }) => {
   await pressButton(page, 'Swap');
   await captureScreen(page, 'train-5-swap');
   await pressButton(page, /^Counter mini squat/);
+  await getButton(page, /^Counter mini squat/).waitFor({ state: 'hidden' });
   await pressButton(page, 'Finish set');
   await pressButton(page, 'Close');
   await captureScreen(page, 'train-6-in-progress');

@@ -52,7 +52,8 @@ export async function launchWithBackup(page, backupFile) {
   await launchApp(page, { now: TUESDAY_MORNING, ...PREMIUM });
   await chooseFile(page, 'Restore from a backup', backupFile);
   await pressButton(page, 'Restore');
-  await getButton(page, 'Check in').waitFor({ timeout: 60_000 });
+  // Storage in a private browser context is about ten times slower than on disk.
+  await getButton(page, 'Check in').waitFor({ timeout: 180_000 });
   // A reload removes the toast that follows a restore.
   await page.reload();
   await getButton(page, 'Check in').waitFor();
