@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { createCoveredLensJpeg, createFlatJpeg, createPizzaJpeg } from '../../test/support/images.js';
+import { createCoveredLensJpeg, createFlatGraphicJpeg, createFlatJpeg, createPizzaJpeg } from '../../test/support/images.js';
 import { isBlankFrame } from './blank-frame.js';
 import { decodeModelInput } from './model-input.js';
 
@@ -11,6 +11,10 @@ describe('isBlankFrame', () => {
 
   it('is true for a noisy gradient', async () => {
     expect(isBlankFrame(await decodeModelInput(await createCoveredLensJpeg()))).toBe(true);
+  });
+
+  it('is true for a shape on a flat ground', async () => {
+    expect(isBlankFrame(await decodeModelInput(await createFlatGraphicJpeg()))).toBe(true);
   });
 
   it('is false for an underexposed, blurred meal', async () => {

@@ -5,14 +5,30 @@ const EDGE_SPAN_PX = 5;
 const MIN_EDGE_CONTRAST = 20;
 const MIN_EDGE_FRACTION = 0.001;
 
-/** Returns true for a frame with almost no edges. The detector alone mistakes a flat red or orange frame for fruit. */
-export function isBlankFrame(input: ModelInput): boolean {
-  const verticalOffset = EDGE_SPAN_PX * INPUT_SIDE_PX * CHANNEL_COUNT;
-  let edgeCount = 0;
+const TEXTURE_SPAN_PX = 1;
+const MIN_TEXTURE_CONTRAST = 2;
+/** The least textured of the labelled food photos has a fraction of 0.09. */
+const MIN_TEXTURE_FRACTION = 0.07;
+
+/** Returns the fraction of values that differ by at least minContrast from the value spanPx rows above. */
+function measureContrastFraction(input: ModelInput, spanPx: number, minContrast: number): number {
+  const verticalOffset = spanPx * INPUT_SIDE_PX * CHANNEL_COUNT;
+  let contrastCount = 0;
   for (let index = verticalOffset; index < INPUT_BYTE_COUNT; index++) {
-    if (Math.abs(input[index] - input[index - verticalOffset]) >= MIN_EDGE_CONTRAST) {
-      edgeCount++;
+    if (Math.abs(input[index] - input[index - verticalOffset]) >= minContrast) {
+      contrastCount++;
     }
   }
-  return edgeCount / INPUT_BYTE_COUNT < MIN_EDGE_FRACTION;
+  return contrastCount / INPUT_BYTE_COUNT;
+}
+
+/**
+ * Returns true for a frame with almost no edges or almost no texture. The detector alone mistakes a flat orange frame,
+ * or a green shape on a flat ground, for fruit.
+ */
+export function isBlankFrame(input: ModelInput): boolean {
+  return (
+    measureContrastFraction(input, EDGE_SPAN_PX, MIN_EDGE_CONTRAST) < MIN_EDGE_FRACTION ||
+    measureContrastFraction(input, TEXTURE_SPAN_PX, MIN_TEXTURE_CONTRAST) < MIN_TEXTURE_FRACTION
+  );
 }

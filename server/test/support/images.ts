@@ -47,6 +47,14 @@ export function createLandscapeJpeg(): Promise<Buffer> {
   `);
 }
 
+/** Draws a 1024x768 green quarter circle on a flat green ground. */
+export function createFlatGraphicJpeg(): Promise<Buffer> {
+  return renderJpeg(`
+    <rect width="1024" height="768" fill="#008700"/>
+    <path d="M512 384 h190 a190 190 0 0 1 -190 190 Z" fill="#4bff15"/>
+  `);
+}
+
 /** Draws the noisy red gradient that a finger over the lens produces. */
 export function createCoveredLensJpeg(): Promise<Buffer> {
   return renderJpeg(`
