@@ -5,6 +5,9 @@ import { AppState, Platform } from 'react-native';
 import { AppProviders } from '@/components/navigation/AppProviders';
 import { resetStores } from '@/stores/resetStores';
 
+// Like a screen reader's press, it has no position, so Touchable never takes two of them as a double tap.
+const PRESS_EVENT = { nativeEvent: {} };
+
 const appStateListeners = new Set<(state: string) => void>();
 
 /** Lets pending database work, query notifications and short animations finish. */
@@ -39,7 +42,7 @@ export async function setAppState(state: 'active' | 'background') {
 }
 
 export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1), PRESS_EVENT);
   await flushUpdates();
 }
 
@@ -50,8 +53,8 @@ export function pressButton(name: string | RegExp) {
 /** Both presses arrive before the next render. */
 export async function pressButtonTwice(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
-  fireEvent.press(button);
-  fireEvent.press(button);
+  fireEvent.press(button, PRESS_EVENT);
+  fireEvent.press(button, PRESS_EVENT);
   await flushUpdates();
 }
 

@@ -29,6 +29,8 @@ test('acceptance check 4: swiping away one of three weights updates the chart an
     await launchApp(page, { now: `${date}T08:00:00Z`, path: '/progress' });
     await submitWeight(page, weight);
     await getButton(page, new RegExp(`^Today, ${weight}`)).waitFor();
+    // A browser returns the focus to Weigh in, and scrolls to it, when the sheet has closed.
+    await expect(getButton(page, 'Weigh in')).toBeFocused();
   }
   await expect(page.getByRole('img', { name: '81.3 kg on 25 February' })).toBeVisible();
 

@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { expectAccessibleScreen } from '../support/accessibility';
 import {
+  enterMeasurements,
   getButton,
   getHeading,
   getText,
@@ -43,4 +44,15 @@ test('acceptance check 9: three days without an open give a restart and the same
   await pressButton(page, /Open your path/);
   await expect(getText(page, 'About 0.2 kg a week')).toBeVisible();
   await expectAccessibleScreen(page);
+});
+
+test('a double tap on Continue advances onboarding by one step', async ({ page }) => {
+  await launchApp(page);
+  await pressButton(page, 'Set up my plan');
+  await pressButton(page, 'I understand and agree');
+  await enterMeasurements(page);
+
+  await getButton(page, 'Continue').dblclick();
+
+  await expect(getHeading(page, 'When do you wake and sleep?')).toBeVisible();
 });

@@ -6,6 +6,7 @@ import {
   MONDAY_MORNING,
   PREMIUM,
   pressButton,
+  pressControl,
   replacePriorityUntil,
   saveCheckIn,
 } from '../support/app';
@@ -35,7 +36,7 @@ test('Today on a training day', async ({ page }) => {
   await captureScreen(page, 'today-09-walk');
   await pressButton(page, 'Finish now');
   await captureScreen(page, 'today-10-priority-done');
-  for (const checkbox of (await page.getByRole('checkbox').all()).slice(1)) await checkbox.click();
+  for (const checkbox of (await page.getByRole('checkbox').all()).slice(1)) await pressControl(checkbox);
   await captureScreen(page, 'today-11-all-done');
 });
 

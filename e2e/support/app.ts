@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../src/utils/doubleTap';
+
 const DEV_SETTINGS_KEY = 'evenday-dev-settings';
 
 /** A Tuesday, which is a default training day. */
@@ -20,16 +22,22 @@ export function getText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true }).last();
 }
 
+/** Waits after the click, so that the app does not take the next one as the second half of a double tap. */
+export async function pressControl(control: Locator) {
+  await control.click();
+  await control.page().waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+}
+
 export async function pressButton(page: Page, name: string | RegExp) {
-  await getButton(page, name).click();
+  await pressControl(getButton(page, name));
 }
 
 export async function selectOption(page: Page, name: string | RegExp) {
-  await page.getByRole('radio', { name }).click();
+  await pressControl(page.getByRole('radio', { name }));
 }
 
 export async function openTab(page: Page, name: string) {
-  await page.getByRole('tab', { name }).click();
+  await pressControl(page.getByRole('tab', { name }));
 }
 
 /** Starts or restarts the app with changed dev settings. `now` sets the dev clock. */

@@ -82,7 +82,12 @@ export const WeighInForm = memo(function WeighInForm({
     >
       <Column gap="sm">
         <Row>
-          <IconButton icon={MinusIcon} label="Decrease weight" onPress={() => form.stepWeight(-WEIGHT_STEPS[units])} />
+          <IconButton
+            isRepeatable
+            icon={MinusIcon}
+            label="Decrease weight"
+            onPress={() => form.stepWeight(-WEIGHT_STEPS[units])}
+          />
           <Column isFlexible>
             <TextField
               label="Weight"
@@ -96,7 +101,12 @@ export const WeighInForm = memo(function WeighInForm({
               style={styles.input}
             />
           </Column>
-          <IconButton icon={PlusIcon} label="Increase weight" onPress={() => form.stepWeight(WEIGHT_STEPS[units])} />
+          <IconButton
+            isRepeatable
+            icon={PlusIcon}
+            label="Increase weight"
+            onPress={() => form.stepWeight(WEIGHT_STEPS[units])}
+          />
         </Row>
         <ErrorText message={form.errorMessage} />
       </Column>

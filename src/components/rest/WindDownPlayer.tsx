@@ -48,13 +48,23 @@ export function WindDownPlayer({ windDown, onFinish }: WindDownPlayerProps): Rea
       footer={
         <Column gap="sm" isCentered>
           <Row gap="xxxl">
-            <IconButton icon={SkipBackIcon} label="Previous step" onPress={() => seekToStep(stepIndex - 1)} />
+            <IconButton
+              isRepeatable
+              icon={SkipBackIcon}
+              label="Previous step"
+              onPress={() => seekToStep(stepIndex - 1)}
+            />
             <IconButton
               icon={isRunning ? PauseIcon : PlayIcon}
               label={isRunning ? 'Pause' : 'Resume'}
               onPress={togglePause}
             />
-            <IconButton icon={SkipForwardIcon} label="Next step" onPress={() => seekToStep(stepIndex + 1)} />
+            <IconButton
+              isRepeatable
+              icon={SkipForwardIcon}
+              label="Next step"
+              onPress={() => seekToStep(stepIndex + 1)}
+            />
           </Row>
           <TextButton
             icon={isToneEnabled ? BellIcon : BellOffIcon}

@@ -49,6 +49,7 @@ export function RestTimer({ restPeriod, nextExercise, onChange }: RestTimerProps
           <Button
             isCompact
             variant="secondary"
+            isRepeatable
             icon={PlusIcon}
             label={`${REST_EXTENSION_SECONDS} seconds`}
             onPress={() => onChange(extendRestPeriod(restPeriod))}

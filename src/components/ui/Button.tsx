@@ -26,6 +26,7 @@ interface ButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function Button({
@@ -37,6 +38,7 @@ export function Button({
   isCompact,
   isDisabled,
   isBusy,
+  isRepeatable,
 }: ButtonProps): ReactElement {
   const { backgroundColor, labelColor } = BUTTON_COLORS[isDisabled ? 'secondary' : variant];
 
@@ -45,6 +47,7 @@ export function Button({
       aria-label={note === undefined ? label : `${label}. ${note}`}
       aria-busy={isBusy}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={isBusy ? undefined : () => onPress()}
       style={[styles.button, isCompact && styles.compact, { backgroundColor }]}
     >

@@ -13,13 +13,16 @@ interface IconButtonProps {
   /** Makes it large and white, for the main control of a player. */
   isProminent?: boolean;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
-export function IconButton({ icon: Icon, label, onPress, isProminent, isDisabled }: IconButtonProps): ReactElement {
+export function IconButton(props: IconButtonProps): ReactElement {
+  const { icon: Icon, label, onPress, isProminent, isDisabled, isRepeatable } = props;
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[styles.button, isProminent && styles.prominent]}
     >

@@ -31,6 +31,7 @@ export function Stepper({ label, value, limit, step, suffix = '', onChange }: St
   return (
     <Row gap="xs">
       <IconButton
+        isRepeatable
         icon={MinusIcon}
         label={`Decrease ${label}`}
         isDisabled={value <= limit.min}
@@ -40,6 +41,7 @@ export function Stepper({ label, value, limit, step, suffix = '', onChange }: St
         {`${value}${suffix}`}
       </AppText>
       <IconButton
+        isRepeatable
         icon={PlusIcon}
         label={`Increase ${label}`}
         isDisabled={value >= limit.max}
