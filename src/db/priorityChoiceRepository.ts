@@ -1,5 +1,3 @@
-import { and, eq } from 'drizzle-orm';
-
 import type { DateRange } from '@/types/calendar';
 import type { PriorityChoice } from '@/types/dayPlan';
 
@@ -22,11 +20,4 @@ export function listPriorityChoices(tx: Transaction, range: DateRange): Promise<
 
 export async function insertPriorityChoice(tx: Transaction, choice: PriorityChoice): Promise<void> {
   await tx.insert(priorityChoices).values(choice);
-}
-
-export async function deletePriorityChoice(tx: Transaction, choice: PriorityChoice): Promise<void> {
-  const { date, actionId, kind } = priorityChoices;
-  await tx
-    .delete(priorityChoices)
-    .where(and(eq(date, choice.date), eq(actionId, choice.actionId), eq(kind, choice.kind)));
 }

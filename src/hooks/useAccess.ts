@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import type { Access } from '@/domain/access';
 import { loadAccess } from '@/services/subscription';
+import { dismissToast } from '@/stores/toastStore';
 import type { PremiumFeature } from '@/types/billing';
 
 import { useServiceQuery } from './useServiceQuery';
@@ -12,5 +13,7 @@ export function useAccess(): Access | undefined {
 
 /** Opens the paywall, led by feature. It closes itself after a purchase. */
 export function openPaywall(feature: PremiumFeature): void {
+  // A toast would cover the paywall's button.
+  dismissToast();
   router.navigate({ pathname: '/paywall', params: { feature } });
 }

@@ -7,7 +7,7 @@ export const PRIORITY_TYPES = ['meal', 'workout', 'weigh', 'winddown', 'walk'] a
 export type PriorityType = (typeof PRIORITY_TYPES)[number];
 
 /** `single` is the size of a priority that has no reduced variant. */
-export const PRIORITY_SIZES = ['full', 'reducedByUser', 'reducedByPlan', 'single'] as const;
+export const PRIORITY_SIZES = ['full', 'reduced', 'reducedForBusyDay', 'single'] as const;
 export type PrioritySize = (typeof PRIORITY_SIZES)[number];
 
 export interface PriorityDetails {
@@ -90,7 +90,7 @@ export interface Completion {
   isPriority: boolean;
 }
 
-export const PRIORITY_CHOICE_KINDS = ['reduced', 'declined'] as const;
+export const PRIORITY_CHOICE_KINDS = ['reduced', 'restored', 'declined'] as const;
 
 export interface PriorityChoice {
   date: LocalDate;

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { updateProfile } from '@/services/profile/updateProfile';
+import { purchaseSubscription } from '@/services/subscription';
 import { loadWeightEntryPage } from '@/services/weight/progressOverview';
 import { parseLocalDate } from '@/utils/localDate';
 import { convertToKg } from '@/utils/units';
@@ -162,4 +163,18 @@ it('returns from maintenance to active loss through the offer on Progress', asyn
   await pressButton('Save');
 
   expect(await screen.findByText('Now in active loss')).toBeVisible();
+});
+
+it('says that a review from the free tier did not change the plan', async () => {
+  const services = await createServicesWithHistory(
+    buildScenario(
+      buildDays(15, () => ({ weightKg: 80 })),
+      { premium: false },
+    ),
+  );
+  await purchaseSubscription(services, (await services.billing.getProducts())[0].id);
+
+  await renderApp(services, `/reviews/${getDate(0)}`);
+
+  expect(await screen.findByText(/your plan stayed as it was/)).toBeVisible();
 });

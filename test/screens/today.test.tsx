@@ -133,3 +133,13 @@ it('keeps the walk timer running while the app is closed', async () => {
 
   expect(screen.getByText(`${durationMinutes - 2}:00`)).toBeVisible();
 });
+
+it('shows the full priority on Full size after an inactive day', async () => {
+  const services = await createOnboardedServices({ trainingWeekdays: [3] });
+  services.setDateAndTime(getDate(2));
+  await renderApp(services);
+
+  await pressButton('Full size');
+
+  expect(screen.getByRole('heading', { name: 'Full-body strength' })).toBeVisible();
+});

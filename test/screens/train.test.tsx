@@ -184,3 +184,50 @@ it('says on a recovery day why Today left strength out', async () => {
 
   expect(screen.getByText(/Your energy is low, so today’s plan leaves strength out/)).toBeVisible();
 });
+
+it('keeps the session in progress when starting another is not confirmed', async () => {
+  const services = await beginSession({ trainingWeekdays: [1, 5] });
+  await completeSets(1);
+  await relaunchApp(services, '/workout/1');
+
+  await pressButton('Begin');
+  await pressButton('Not now');
+
+  expect(await loadWorkoutLogPage(services, 0)).toEqual([]);
+});
+
+it('logs the session in progress when starting another is confirmed', async () => {
+  const services = await beginSession({ trainingWeekdays: [1, 5] });
+  await completeSets(1);
+  await relaunchApp(services, '/workout/1');
+
+  await pressButton('Begin');
+  await pressButton('End it and begin');
+
+  expect(await loadWorkoutLogPage(services, 0)).toMatchObject([{ sessionIndex: 0 }]);
+});
+
+it('does not log a session with skipped exercises as completed', async () => {
+  const services = await beginSession();
+  await completeSets(2);
+
+  for (let skipCount = 0; skipCount < 4; skipCount += 1) await pressButton('Skip this exercise');
+
+  expect(await loadWorkoutLogPage(services, 0)).toMatchObject([{ completed: false }]);
+});
+
+it('records a hold that is stopped early, and keeps the target of the next set', async () => {
+  const services = await beginSession();
+  for (let skipCount = 0; skipCount < 4; skipCount += 1) await pressButton('Skip this exercise');
+  await pressButton('Swap');
+  await pressButton(/^Counter plank/);
+  await pressButton('Time it for me');
+  services.setDateAndTime(MONDAY, '08:00:12');
+  await flushUpdates(500);
+
+  await pressButton(/Stop$/);
+  await pressButton('Skip rest');
+  await pressButton('Finish set');
+
+  expect(await loadWorkoutLogPage(services, 0)).toMatchObject([{ exercises: [{ reps: [12, 20] }] }]);
+});

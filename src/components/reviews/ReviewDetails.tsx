@@ -13,7 +13,9 @@ import { StatTile } from '@/components/ui/StatTile';
 import { STAGE_LABELS } from '@/constants/labels';
 import { WEEKLY_FOCUSES } from '@/constants/weeklyFocuses';
 import { useServices } from '@/contexts/ServicesContext';
+import { wasReviewApplied } from '@/domain/reviews/weeklyFocus';
 import { useCalendarDate } from '@/hooks/useCalendarDate';
+import type { LocalDate } from '@/types/calendar';
 import type { WeightUnit } from '@/types/profile';
 import type { WeeklyReview } from '@/types/review';
 import { formatDateRange } from '@/utils/dateFormat';
@@ -28,10 +30,16 @@ interface ReviewDetailsProps {
   units: WeightUnit;
 }
 
+function describeAdjustmentStatus(review: WeeklyReview, today: LocalDate): string {
+  if (!wasReviewApplied(review)) return 'What it suggested';
+  return review.effectiveWeekStart === getWeekStart(today) ? 'This week' : 'The next step';
+}
+
 export function ReviewDetails({ review, units }: ReviewDetailsProps): ReactElement {
   const { locale } = useServices();
   const today = useCalendarDate();
   const { trendDeltaKg, stageChange } = review;
+  const isResumed = stageChange === 'activeLoss' && review.adjustmentKind === 'plateauEnded';
   const weeklyFocus = WEEKLY_FOCUSES[review.weeklyFocusId];
 
   return (
@@ -63,22 +71,22 @@ export function ReviewDetails({ review, units }: ReviewDetailsProps): ReactEleme
         <ListCard>
           <ListRow
             icon={STAGE_ICONS[stageChange]}
-            title={`${STAGE_LABELS[stageChange]} began`}
+            title={`${STAGE_LABELS[stageChange]} ${isResumed ? 'resumed' : 'began'}`}
             caption="A change of stage on your path"
           />
         </ListCard>
       )}
       <HeroCard
         scene={weeklyFocus.type}
-        label={review.effectiveWeekStart === getWeekStart(today) ? 'This week' : 'The next step'}
+        label={describeAdjustmentStatus(review, today)}
         title={review.adjustment}
         body={resolveWeightPlaceholders(review.explanation, units)}
       >
         <SourceNoteLink topic={weeklyFocus.sourceTopic} />
       </HeroCard>
-      {review.effectiveWeekStart === null && (
+      {!wasReviewApplied(review) && (
         <AppText variant="caption">
-          This review arrived after its week had begun, so it left your plan as it was.
+          {`${review.wasLocked ? 'You didn’t have Premium then' : 'This review arrived after its week had begun'}, so your plan stayed as it was.`}
         </AppText>
       )}
     </>

@@ -5,6 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { LockIcon, NotebookTextIcon } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/contexts/ServicesContext';
+import { wasReviewApplied } from '@/domain/reviews/weeklyFocus';
 import { useCalendarDate } from '@/hooks/useCalendarDate';
 import { usePremiumAction } from '@/hooks/usePremiumAction';
 import type { WeeklyReview } from '@/types/review';
@@ -35,7 +36,7 @@ export function ReviewRow({ review, isLocked }: ReviewRowProps): ReactElement {
     <ListRow
       icon={NotebookTextIcon}
       title={title}
-      caption={`Next: ${review.adjustment.toLowerCase()}`}
+      caption={wasReviewApplied(review) ? `Next: ${review.adjustment.toLowerCase()}` : review.headline}
       onPress={openReview}
     />
   );

@@ -31,7 +31,7 @@ export function PriorityOptions({ dayPlan }: PriorityOptionsProps): ReactElement
         {size === 'full' && (
           <TextButton icon={Minimize2Icon} label="Smaller" color={color} onPress={() => reduceAction(actionKey)} />
         )}
-        {size === 'reducedByUser' && (
+        {size === 'reduced' && (
           <TextButton icon={Maximize2Icon} label="Full size" color={color} onPress={() => restoreAction(actionKey)} />
         )}
         <TextButton icon={ShuffleIcon} label="Another" color={color} onPress={() => replaceAction(actionKey)} />

@@ -27,7 +27,7 @@ const STAGE_CHANGE_TEXTS: Record<StageChangeCause, { title: string; body: string
   },
   goalChanged: {
     title: 'On the way to your goal',
-    body: 'You saved a goal below your trend, so active loss begins again at a steady pace.',
+    body: 'You saved a goal below your trend, so active loss begins again. You can see your pace on your path.',
   },
 };
 

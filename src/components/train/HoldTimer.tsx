@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { TimerIcon } from '@/components/ui/icons';
+import { LIMITS } from '@/constants/limits';
 import { useNow } from '@/hooks/useNow';
 import { formatCountdown } from '@/utils/dateFormat';
 import { triggerHaptic } from '@/utils/haptics';
@@ -9,6 +10,7 @@ import { MS_PER_SECOND } from '@/utils/localTime';
 
 interface HoldTimerProps {
   durationSeconds: number;
+  /** Not called for a hold under the minimum, which is taken as a false start. */
   onStopEarly: (heldSeconds: number) => void;
 }
 
@@ -36,7 +38,8 @@ export function HoldTimer({ durationSeconds, onStopEarly }: HoldTimerProps): Rea
 
   function handleStop(): void {
     setDeadlineMs(null);
-    onStopEarly(durationSeconds - remainingSeconds);
+    const heldSeconds = durationSeconds - remainingSeconds;
+    if (heldSeconds >= LIMITS.seconds.min) onStopEarly(heldSeconds);
   }
   return (
     <Button

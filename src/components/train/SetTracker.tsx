@@ -19,9 +19,10 @@ import { HoldTimer } from './HoldTimer';
 interface SetTrackerProps {
   exercise: ActiveExercise;
   onChangeReps: (reps: number) => void;
+  onFinishHold: (heldSeconds: number) => void;
 }
 
-export function SetTracker({ exercise, onChangeReps }: SetTrackerProps): ReactElement {
+export function SetTracker({ exercise, onChangeReps, onFinishHold }: SetTrackerProps): ReactElement {
   const { measure } = getExercise(exercise.exerciseId);
 
   function renderSet(setIndex: number): ReactElement {
@@ -54,12 +55,7 @@ export function SetTracker({ exercise, onChangeReps }: SetTrackerProps): ReactEl
           onChange={onChangeReps}
         />
       </Row>
-      {measure === 'seconds' && (
-        <HoldTimer
-          durationSeconds={exercise.reps}
-          onStopEarly={(heldSeconds) => onChangeReps(Math.max(heldSeconds, LIMITS.seconds.min))}
-        />
-      )}
+      {measure === 'seconds' && <HoldTimer durationSeconds={exercise.reps} onStopEarly={onFinishHold} />}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { CheckIcon, DumbbellIcon, LockIcon } from '@/components/ui/icons';
+import { CheckIcon, DumbbellIcon, LockIcon, NotebookTextIcon } from '@/components/ui/icons';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -35,11 +35,20 @@ export function WeekSessionList({ overview }: WeekSessionListProps): ReactElemen
             key={weekSession.sessionIndex}
             icon={weekSession.completedDate ? CheckIcon : DumbbellIcon}
             color={weekSession.completedDate ? colors.primary : colors.strength}
-            title={weekSession.session.name}
+            title={weekSession.loggedName ?? weekSession.session.name}
             caption={describeSchedule(weekSession, overview.planDate)}
             onPress={() => router.navigate(`/workout/${weekSession.sessionIndex}`)}
           />
         ))}
+        {overview.hasFewerSessions && (
+          <ListRow
+            icon={NotebookTextIcon}
+            color={colors.textSecondary}
+            titleColor={colors.textSecondary}
+            title="One session fewer"
+            caption="Your weekly review made this a lighter week"
+          />
+        )}
         {!overview.access.trainingVariety && (
           <ListRow
             icon={LockIcon}

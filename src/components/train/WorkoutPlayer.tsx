@@ -40,9 +40,9 @@ export function WorkoutPlayer(inputs: WorkoutPlayerInputs): ReactElement {
 
   useKeepAwake();
 
-  function handleFinishSet(): void {
+  function handleFinishSet(reps?: number): void {
     triggerHaptic('impact');
-    updateWorkout(completeSet(workout, clock.getNow().getTime()));
+    updateWorkout(completeSet(workout, clock.getNow().getTime(), reps));
   }
 
   function handleSwap(alternative: Exercise): void {
@@ -82,7 +82,11 @@ export function WorkoutPlayer(inputs: WorkoutPlayerInputs): ReactElement {
           <>
             <ExerciseGuide exercise={exercise} onSwap={alternatives.length > 0 ? openSwapSheet : undefined} />
             {!isShortWindow && <ExerciseCues exerciseId={exercise.exerciseId} />}
-            <SetTracker exercise={exercise} onChangeReps={(reps) => updateWorkout(setCurrentReps(workout, reps))} />
+            <SetTracker
+              exercise={exercise}
+              onChangeReps={(reps) => updateWorkout(setCurrentReps(workout, reps))}
+              onFinishHold={handleFinishSet}
+            />
             {isShortWindow && <ExerciseCues exerciseId={exercise.exerciseId} />}
           </>
         )}

@@ -200,3 +200,29 @@ describe('declined actions', () => {
     expect(generatePriorityId()).toBe(choices[0].actionId);
   });
 });
+
+it('plans a wind-down in place of a due workout and weigh-in at bedtime', () => {
+  const dayPlan = generatePlan({ planningTime: '23:40', plannedSession: PLANNED_SESSION, lastWeighInDate: null });
+
+  expect(dayPlan.priorityType).toBe('winddown');
+});
+
+it('does not mention breakfast in a weigh-in that is planned in the evening', () => {
+  const dayPlan = generatePlan({ planningTime: '19:00', lastWeighInDate: null });
+
+  expect(dayPlan).toMatchObject({ priorityType: 'weigh', priorityDetails: { detail: 'Whenever it suits you' } });
+});
+
+it.each([
+  ['normal', 'full'],
+  ['busy', 'reducedForBusyDay'],
+])('gives a restored priority in a reduced week on a %s day the size %s', (schedule, expectedSize) => {
+  const dayPlan = generatePlan({
+    checkIn: { schedule },
+    isReducedWeek: true,
+    plannedSession: PLANNED_SESSION,
+    choices: [{ date: MONDAY, actionId: 'workout', kind: 'restored' }],
+  });
+
+  expect(dayPlan.priorityDetails.size).toBe(expectedSize);
+});

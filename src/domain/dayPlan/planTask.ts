@@ -20,15 +20,17 @@ export interface PlanTask extends ActionVariant {
   windDownId?: WindDownId;
 }
 
-export const WEIGH_IN_TASK: PlanTask = {
-  id: WEIGH_IN_ACTION_ID,
-  type: 'weigh',
-  icon: 'scale',
-  sourceTopic: 'selfWeighing',
-  title: 'A quick weigh-in',
-  detail: 'Before {breakfast}, if you can',
-  durationMinutes: 1,
-};
+export function createWeighInTask(isAfterBreakfast: boolean): PlanTask {
+  return {
+    id: WEIGH_IN_ACTION_ID,
+    type: 'weigh',
+    icon: 'scale',
+    sourceTopic: 'selfWeighing',
+    title: 'A quick weigh-in',
+    detail: isAfterBreakfast ? 'Whenever it suits you' : 'Before {breakfast}, if you can',
+    durationMinutes: 1,
+  };
+}
 
 export function createWorkoutTask(session: PlannedSession): PlanTask {
   const floorNote = session.hasFloorExercise ? '' : ', no floor work';

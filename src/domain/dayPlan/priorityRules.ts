@@ -10,7 +10,7 @@ import {
   selectHungerAction,
 } from './actionSelection';
 import type { DayContext } from './dayContext';
-import { createWorkoutTask, WEIGH_IN_ACTION_ID, WEIGH_IN_TASK, WORKOUT_ACTION_ID, type PlanTask } from './planTask';
+import { createWeighInTask, createWorkoutTask, WEIGH_IN_ACTION_ID, WORKOUT_ACTION_ID, type PlanTask } from './planTask';
 import {
   explainFocusAction,
   explainHunger,
@@ -19,6 +19,7 @@ import {
   explainWeighIn,
   explainWorkout,
 } from './reasons';
+import { isPlannedAfterBreakfast, isPlannedAtBedtime } from './timeliness';
 
 const WEIGH_IN_INTERVAL_DAYS = 3;
 const MAX_WEEKLY_WEIGH_IN_PRIORITIES = 2;
@@ -68,19 +69,24 @@ function applyHungerRule(context: DayContext): Priority | null {
 
 export function applyWorkoutRule(context: DayContext): Priority | null {
   const session = context.plannedSession;
-  if (!session || isDeclinedToday(WORKOUT_ACTION_ID, context)) return null;
+  if (!session || isPlannedAtBedtime(context) || isDeclinedToday(WORKOUT_ACTION_ID, context)) return null;
   return { rule: 'workout', task: createWorkoutTask(session), reason: explainWorkout(session, context) };
 }
 
 function applyWeighInRule(context: DayContext): Priority | null {
   const { date, lastWeighInDate, isWeighInCompleted, situations } = context;
-  if (situations.includes('travel') || isDeclinedToday(WEIGH_IN_ACTION_ID, context)) return null;
+  if (situations.includes('travel') || isPlannedAtBedtime(context)) return null;
+  if (isDeclinedToday(WEIGH_IN_ACTION_ID, context)) return null;
   const hasRecentWeight = lastWeighInDate !== null && countDaysBetween(lastWeighInDate, date) < WEIGH_IN_INTERVAL_DAYS;
   if (hasRecentWeight && !isWeighInCompleted) return null;
 
   const weighInDays = listRecentDays(context, DAYS_PER_WEEK - 1).filter((day) => day.priorityId === WEIGH_IN_ACTION_ID);
   if (weighInDays.length >= MAX_WEEKLY_WEIGH_IN_PRIORITIES) return null;
-  return { rule: 'weighIn', task: WEIGH_IN_TASK, reason: explainWeighIn(context) };
+  return {
+    rule: 'weighIn',
+    task: createWeighInTask(isPlannedAfterBreakfast(context)),
+    reason: explainWeighIn(context),
+  };
 }
 
 function applyWeeklyFocusRule(context: DayContext): Priority {

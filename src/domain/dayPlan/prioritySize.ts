@@ -8,10 +8,11 @@ const BUSY_PRIORITY_MAX_MINUTES = 10;
 export function getPrioritySize(task: PlanTask, context: DayContext): PrioritySize {
   if (!task.reducedVariant) return 'single';
   const isTooLong = context.isBusy && (task.type === 'workout' || task.durationMinutes > BUSY_PRIORITY_MAX_MINUTES);
-  if (isTooLong || context.usesReducedPriority || isShortenedForPeriod(task, context)) return 'reducedByPlan';
+  if (isTooLong) return 'reducedForBusyDay';
 
-  const isReducedByUser = context.choices.some(
-    (choice) => choice.kind === 'reduced' && choice.date === context.date && choice.actionId === task.id,
+  const sizeChoice = context.choices.findLast(
+    ({ kind, date, actionId }) => kind !== 'declined' && date === context.date && actionId === task.id,
   );
-  return isReducedByUser ? 'reducedByUser' : 'full';
+  if (sizeChoice) return sizeChoice.kind === 'reduced' ? 'reduced' : 'full';
+  return context.usesReducedPriority || isShortenedForPeriod(task, context) ? 'reduced' : 'full';
 }

@@ -7,7 +7,7 @@ import { formatCount } from '@/utils/text';
 import { createWeightPlaceholder } from '@/utils/units';
 
 import type { SafetyConcern } from '../safety';
-import type { FourWeekTrend } from '../trend/trendDirection';
+import { DIRECTION_WINDOW_WEEKS, type FourWeekTrend } from '../trend/trendDirection';
 
 import { hasHighAverageHunger, hasLowAdherence, hasLowAverageEnergy, hasShortAverageSleep } from './activitySummary';
 import type { PlateauChange } from './plateauChange';
@@ -139,21 +139,32 @@ function adjustForSlowLoss({
     kind: 'behaviourChange',
     weeklyFocusId,
     headline: 'Time for one small change',
-    explanation: `${describeFourWeeks(fourWeekTrend)} Your guide was about ${createWeightPlaceholder(plan.weeklyTargetKg)} down a week. Your pace stays the same, and the new week is about ${WEEKLY_FOCUSES[weeklyFocusId].subject}.`,
+    explanation: `${describeFourWeeks(fourWeekTrend)} Your guide for that time was about ${createWeightPlaceholder(plan.weeklyTargetKg * DIRECTION_WINDOW_WEEKS)} down. Your pace stays the same, and the new week is about ${WEEKLY_FOCUSES[weeklyFocusId].subject}.`,
   };
+}
+
+function describeUnchangedWeek(plan: Plan, isAboveMaintenanceRange: boolean): { headline: string; advice: string } {
+  if (isAboveMaintenanceRange) {
+    return {
+      headline: 'A little above your range',
+      advice: 'You can return to a steady pace from Progress whenever you like.',
+    };
+  }
+  if (plan.stage === 'maintenance') {
+    return { headline: 'A week in maintenance', advice: 'The aim now is to hold steady, with plenty to eat.' };
+  }
+  return { headline: 'A week to build on', advice: 'Keep going as you are.' };
 }
 
 function continueUnchanged({ plan, summary, fourWeekTrend, isAboveMaintenanceRange }: AdjustmentInputs): Adjustment {
   const weeklyFocusId = getStageFocusId(plan);
   const isHoldingWeight = plan.stage === 'maintenance' && !isAboveMaintenanceRange;
   const trendSentence = fourWeekTrend && !isHoldingWeight ? `${describeFourWeeks(fourWeekTrend)} ` : '';
-  const advice = isAboveMaintenanceRange
-    ? 'You can return to a steady pace from Progress whenever you like.'
-    : 'Keep going as you are.';
+  const { headline, advice } = describeUnchangedWeek(plan, isAboveMaintenanceRange);
   return {
     kind: 'keepGoing',
     weeklyFocusId,
-    headline: isAboveMaintenanceRange ? 'A little above your range' : 'A week to build on',
+    headline,
     explanation: `${trendSentence}${describeAdherence(summary)} ${advice} The new week is about ${WEEKLY_FOCUSES[weeklyFocusId].subject}.`,
   };
 }

@@ -50,3 +50,8 @@ export function isReducedWeek(activeReview: WeeklyReview | null): boolean {
 export function countWeeklySessions(trainingDaysPerWeek: number, activeReview: WeeklyReview | null): number {
   return isReducedWeek(activeReview) ? Math.max(1, trainingDaysPerWeek - 1) : trainingDaysPerWeek;
 }
+
+/** Returns false for a review that came too late, or was locked, and so did not change the plan. */
+export function wasReviewApplied({ effectiveWeekStart, wasLocked }: WeeklyReview): boolean {
+  return effectiveWeekStart !== null && !wasLocked;
+}

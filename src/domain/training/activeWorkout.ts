@@ -55,9 +55,10 @@ export function setCurrentReps(workout: ActiveWorkout, reps: number): ActiveWork
   return replaceCurrentExercise(workout, [{ ...getCurrentExercise(workout), reps }]);
 }
 
-export function completeSet(workout: ActiveWorkout, nowMs: number): ActiveWorkout {
+/** Records the current set, by default with its planned reps. */
+export function completeSet(workout: ActiveWorkout, nowMs: number, reps?: number): ActiveWorkout {
   const exercise = getCurrentExercise(workout);
-  const completedReps = [...exercise.completedReps, exercise.reps];
+  const completedReps = [...exercise.completedReps, reps ?? exercise.reps];
   const recordedWorkout = replaceCurrentExercise(workout, [{ ...exercise, completedReps }]);
   const nextWorkout = completedReps.length < exercise.sets ? recordedWorkout : advanceExercise(recordedWorkout);
   const { restSeconds } = workout;
@@ -121,5 +122,6 @@ export function toWorkoutLog(workout: ActiveWorkout): Omit<WorkoutLog, 'id'> {
       reps: completedReps,
       swappedFrom,
     }));
-  return { date, sessionId, sessionIndex, name, exercises, completed: !hasRemainingExercise(workout) };
+  const completed = workout.exercises.every(({ completedReps, sets }) => completedReps.length >= sets);
+  return { date, sessionId, sessionIndex, name, exercises, completed };
 }

@@ -6,7 +6,7 @@ import { getTrendOnDate } from './weightTrend';
 
 const MAX_ENTRY_GAP_DAYS = 14;
 export const LEVEL_BAND_KG = 0.2;
-const DIRECTION_WINDOW_WEEKS = 4;
+export const DIRECTION_WINDOW_WEEKS = 4;
 export const DIRECTION_WINDOW_DAYS = DIRECTION_WINDOW_WEEKS * DAYS_PER_WEEK;
 const RAPID_WEEKLY_LOSS_RATE = 0.01;
 

@@ -1,5 +1,5 @@
 import { updatePlanningTime } from '@/db/dayPlanRepository';
-import { deletePriorityChoice, insertPriorityChoice } from '@/db/priorityChoiceRepository';
+import { insertPriorityChoice } from '@/db/priorityChoiceRepository';
 import { toLocalTime } from '@/utils/localTime';
 
 import type { CoreServices } from '../interfaces';
@@ -20,5 +20,5 @@ export function reducePriorityAction({ database }: CoreServices, key: PlannedAct
 }
 
 export function restorePriorityAction({ database }: CoreServices, key: PlannedActionKey): Promise<void> {
-  return database.runTransaction((tx) => deletePriorityChoice(tx, { ...key, kind: 'reduced' }));
+  return database.runTransaction((tx) => insertPriorityChoice(tx, { ...key, kind: 'restored' }));
 }

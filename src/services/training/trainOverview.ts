@@ -18,6 +18,8 @@ import type { PlanContext } from '../plan/planContext';
 import { loadTrainingContext } from './trainingContext';
 
 export interface WeekSession extends ScheduledSession {
+  /** The name of the session that was done in its place, which can differ after a change of training days. */
+  loggedName: string | undefined;
   session: Session;
 }
 
@@ -26,6 +28,8 @@ export interface TrainOverview {
   access: Access;
   checkIn: CheckIn | null;
   weekSessions: WeekSession[];
+  /** True when a weekly review has removed one of this week's sessions. */
+  hasFewerSessions: boolean;
   activeWorkout: ActiveWorkout | null;
 }
 
@@ -51,21 +55,28 @@ async function loadModifiers(
   return { ...modifiers, isShort: modifiers.isShort || plannedTitles.includes(SHORT_SESSION_TITLE) };
 }
 
+function findSessionLog({ completedDate, sessionIndex }: ScheduledSession, logs: WorkoutLog[]): WorkoutLog | undefined {
+  const dayLogs = logs.filter((log) => log.date === completedDate);
+  return dayLogs.find((log) => log.sessionIndex === sessionIndex) ?? dayLogs[0];
+}
+
 export function loadTrainOverview(services: CoreServices): Promise<TrainOverview> {
   return runWithPlan(services, async (tx, context) => {
     const planDate = context.plan.currentDate;
     const { workout: activeWorkout } = await getActiveSessions(tx);
-    const { checkIn, scheduledSessions, sessionInputs } = await loadTrainingContext(tx, context);
+    const { checkIn, scheduledSessions, sessionInputs, recentLogs } = await loadTrainingContext(tx, context);
     const modifiers = await loadModifiers(tx, context, checkIn);
     const weekSessions = scheduledSessions.map((scheduled) => ({
       ...scheduled,
+      loggedName: findSessionLog(scheduled, recentLogs)?.name,
       session: buildSession(
         scheduled.sessionIndex,
         sessionInputs,
         scheduled.date === planDate ? modifiers : USUAL_SESSION_MODIFIERS,
       ),
     }));
-    return { planDate, access: context.access, checkIn, weekSessions, activeWorkout };
+    const hasFewerSessions = context.plan.sessionsPerWeek < context.profile.trainingDaysPerWeek;
+    return { planDate, access: context.access, checkIn, weekSessions, hasFewerSessions, activeWorkout };
   });
 }
 

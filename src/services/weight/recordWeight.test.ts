@@ -102,3 +102,13 @@ it('keeps an edited start weight when only the date of the onboarding entry is e
 
   expect((await loadProfile(services)).startWeightKg).toBe(90);
 });
+
+it('announces maintenance in the message of the weight that starts it', async () => {
+  const services = await createOnboardedServices({ startWeightKg: 80, goalWeightKg: 78.8 });
+  services.setDateAndTime(getDate(2));
+  await recordWeight(services, { date: getDate(1), weightKg: 79, isConfirmed: false });
+
+  const result = await recordWeight(services, { date: getDate(2), weightKg: 79, isConfirmed: false });
+
+  expect(result.message).toContain('Maintenance begins today');
+});

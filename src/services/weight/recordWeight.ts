@@ -49,7 +49,7 @@ async function findConfirmation(tx: Transaction, submission: WeightSubmission): 
 
 export function recordWeight(services: CoreServices, submission: WeightSubmission): Promise<RecordWeightResult> {
   const { date, weightKg, entryId, isConfirmed } = submission;
-  return runWithPlan(services, async (tx, { now, profile }) => {
+  return runWithPlan(services, async (tx, { now, profile, plan: previousPlan }) => {
     assertValid(getWeightError(weightKg, profile.units) ?? getPastDateError(date, toLocalDate(now)));
     const confirmation = isConfirmed ? null : await findConfirmation(tx, submission);
     if (confirmation) return confirmation;
@@ -65,6 +65,9 @@ export function recordWeight(services: CoreServices, submission: WeightSubmissio
 
     const isCurrent = date === plan.currentDate || date === toLocalDate(now);
     if (isCurrent) await completePlannedAction(tx, { date: plan.currentDate, actionId: WEIGH_IN_ACTION_ID });
+    if (plan.stage === 'maintenance' && previousPlan.stage !== 'maintenance') {
+      return { status: 'saved', message: 'Saved, and you’ve reached your range. Maintenance begins today.' };
+    }
     const { isWaterRetentionLikely } = await loadCycleStatus(tx, profile, date);
     const { units } = profile;
     const message = describeWeighIn({ entry: submission, points, stage: plan.stage, units, isWaterRetentionLikely });

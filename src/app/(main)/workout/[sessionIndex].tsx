@@ -3,16 +3,19 @@ import { useState, type ReactElement } from 'react';
 
 import { SessionModifierCard } from '@/components/train/SessionModifierCard';
 import { SessionPlan } from '@/components/train/SessionPlan';
-import { describeSession } from '@/components/train/trainingDescriptions';
+import { countLoggedSets, describeSession } from '@/components/train/trainingDescriptions';
 import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { HeroCard } from '@/components/ui/HeroCard';
+import { DumbbellIcon } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { createActiveWorkout } from '@/domain/training/activeWorkout';
+import { createActiveWorkout, toWorkoutLog } from '@/domain/training/activeWorkout';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
 import { loadSessionOverview } from '@/services/training/trainOverview';
 import { startWorkout } from '@/services/training/workout';
+import { formatCount } from '@/utils/text';
 
 function openPlayer(): void {
   router.replace('/workout/player');
@@ -26,6 +29,7 @@ export default function SessionOverviewScreen(): ReactElement {
     loadSessionOverview(services, requestedIndex),
   );
   const [areModifiersApplied, setAreModifiersApplied] = useState(true);
+  const [isConfirmingStart, setIsConfirmingStart] = useState(false);
   const startMutation = useServiceMutation(startWorkout, { onSuccess: openPlayer });
   const header = <ScreenHeader title="Session" />;
 
@@ -34,7 +38,10 @@ export default function SessionOverviewScreen(): ReactElement {
   const session = areModifiersApplied ? overview.modifiedSession : overview.usualSession;
   const isInProgress = activeWorkout?.date === planDate && activeWorkout.sessionIndex === sessionIndex;
 
+  const startedSetCount = activeWorkout ? countLoggedSets(toWorkoutLog(activeWorkout)) : 0;
+
   function handleStart(): void {
+    setIsConfirmingStart(false);
     const isTravel = areModifiersApplied && modifiers.isTravel;
     startMutation.mutate(createActiveWorkout(session, { date: planDate, sessionIndex, isTravel }));
   }
@@ -46,13 +53,28 @@ export default function SessionOverviewScreen(): ReactElement {
         isInProgress ? (
           <Button label="Carry on" onPress={openPlayer} />
         ) : (
-          <Button label="Begin" isBusy={startMutation.isPending} onPress={handleStart} />
+          <Button
+            label="Begin"
+            isBusy={startMutation.isPending}
+            onPress={startedSetCount > 0 ? () => setIsConfirmingStart(true) : handleStart}
+          />
         )
       }
     >
       <HeroCard scene="workout" label="Strength" title={session.name} body={describeSession(session)} />
       <SessionModifierCard modifiers={modifiers} isApplied={areModifiersApplied} onChange={setAreModifiersApplied} />
       <SessionPlan session={session} />
+      {isConfirmingStart && (
+        <ConfirmDialog
+          icon={DumbbellIcon}
+          title="End your other session?"
+          message={`You’re part-way through another one. It will be saved with the ${formatCount(startedSetCount, 'set')} you’ve done.`}
+          isDestructive={false}
+          confirmation={{ label: 'End it and begin', onPress: handleStart }}
+          cancelLabel="Not now"
+          onCancel={() => setIsConfirmingStart(false)}
+        />
+      )}
     </Screen>
   );
 }
