@@ -99,6 +99,7 @@ export function buildDayPlanInputs(overrides: Partial<DayPlanInputs> = {}): DayP
     lastWeighInDate: date,
     isWeighInCompleted: false,
     completedItemIds: [],
+    startedActionIds: [],
     openedDays: [],
     choices: [],
     ...overrides,

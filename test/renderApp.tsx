@@ -5,7 +5,7 @@ import { AppState, Platform } from 'react-native';
 import { AppProviders } from '@/components/navigation/AppProviders';
 import { resetStores } from '@/stores/resetStores';
 
-// Like a screen reader's press, it has no position, so Touchable never takes two of them as a double tap.
+// It has no position, so Touchable never takes two of them as a double tap.
 const PRESS_EVENT = { nativeEvent: {} };
 
 const appStateListeners = new Set<(state: string) => void>();

@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { getButton, launchAsNewUser, openTab, PREMIUM, pressButton, saveCheckIn } from '../support/app';
+import { getButton, launchApp, launchAsNewUser, openTab, PREMIUM, pressButton, saveCheckIn } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 
 test('a session', async ({ page }) => {
@@ -22,10 +22,18 @@ test('a session', async ({ page }) => {
   await pressButton(page, 'Finish set');
   await pressButton(page, 'Close');
   await captureScreen(page, 'train-6-in-progress');
+  await pressButton(page, /^Full-body mix/);
+  await pressButton(page, 'Begin');
+  await captureScreen(page, 'train-6-end-other');
+  await pressButton(page, 'Not now');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Carry on');
   await pressButton(page, 'Finish early');
   await getButton(page, 'Done').waitFor();
   await captureScreen(page, 'train-7-summary');
+  await launchApp(page, { path: '/workout/player' });
+  await getButton(page, 'Go to Train').waitFor();
+  await captureScreen(page, 'train-7-ended');
 });
 
 test('a busy recovery day on the free tier', async ({ page }) => {

@@ -8,7 +8,7 @@ export interface Tap {
   timeMs: number;
 }
 
-/** Returns false when a tap has no position, as when a screen reader or a keyboard made it. */
+/** Returns false when a tap has no position, as with a TalkBack or keyboard activation. */
 export function isDoubleTap(firstTap: Tap, secondTap: Tap): boolean {
   const distance = Math.hypot(secondTap.x - firstTap.x, secondTap.y - firstTap.y);
   return Math.abs(secondTap.timeMs - firstTap.timeMs) < DOUBLE_TAP_TIMEOUT_MS && distance < DOUBLE_TAP_RADIUS;

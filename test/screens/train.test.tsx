@@ -231,3 +231,13 @@ it('records a hold that is stopped early, and keeps the target of the next set',
 
   expect(await loadWorkoutLogPage(services, 0)).toMatchObject([{ exercises: [{ reps: [12, 20] }] }]);
 });
+
+it('says that the session has ended when the player was left open for days', async () => {
+  const services = await beginSession();
+  await setAppState('background');
+  services.setDateAndTime(getDate(3));
+
+  await setAppState('active');
+
+  expect(await screen.findByText('That session has ended')).toBeVisible();
+});

@@ -13,7 +13,7 @@ describe('isBlankFrame', () => {
     expect(isBlankFrame(await decodeModelInput(await createCoveredLensJpeg()))).toBe(true);
   });
 
-  it('is true for a shape on a flat ground', async () => {
+  it('is true for a shape on a uniform background', async () => {
     expect(isBlankFrame(await decodeModelInput(await createFlatGraphicJpeg()))).toBe(true);
   });
 

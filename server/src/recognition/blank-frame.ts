@@ -24,7 +24,7 @@ function measureContrastFraction(input: ModelInput, spanPx: number, minContrast:
 
 /**
  * Returns true for a frame with almost no edges or almost no texture. The detector alone mistakes a flat orange frame,
- * or a green shape on a flat ground, for fruit.
+ * or a green shape on a uniform background, for fruit.
  */
 export function isBlankFrame(input: ModelInput): boolean {
   return (

@@ -47,7 +47,7 @@ export function createLandscapeJpeg(): Promise<Buffer> {
   `);
 }
 
-/** Draws a 1024x768 green quarter circle on a flat green ground. */
+/** Draws a 1024x768 green quarter circle on a uniform green background. */
 export function createFlatGraphicJpeg(): Promise<Buffer> {
   return renderJpeg(`
     <rect width="1024" height="768" fill="#008700"/>

@@ -10,7 +10,7 @@ import { MS_PER_SECOND } from '@/utils/localTime';
 
 interface HoldTimerProps {
   durationSeconds: number;
-  /** Not called for a hold under the minimum, which is taken as a false start. */
+  /** Not called when heldSeconds is below LIMITS.seconds.min. */
   onStopEarly: (heldSeconds: number) => void;
 }
 

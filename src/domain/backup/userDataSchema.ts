@@ -24,7 +24,7 @@ import { getTriggerLimitError } from '../reminders/reminderValidation';
 import { MAX_WEEKLY_LOSS_RATE, MAX_WEEKLY_TARGET_KG, MIN_WEEKLY_LOSS_RATE } from '../stages/weeklyTarget';
 import { getProfileError } from '../validation';
 
-const countSchema = z.number().int().min(0);
+const countSchema = z.number().int().safe().min(0);
 const stageSchema = z.enum(STAGES);
 const weeklyFocusIdSchema = z.enum(WEEKLY_FOCUS_IDS);
 const exerciseIdSchema = z.string().refine((id) => EXERCISES.some((exercise) => exercise.id === id));

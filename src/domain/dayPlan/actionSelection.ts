@@ -62,6 +62,10 @@ export function listRecentDays({ openedDays, date }: DayContext, dayCount: numbe
   return openedDays.filter((day) => day.date >= startDate);
 }
 
+export function listRecentPriorityIds(context: DayContext): string[] {
+  return listRecentDays(context, PRIORITY_REPEAT_DAYS).map((day) => day.priorityId);
+}
+
 /** Breaks ties with a hash of the date, so that the order varies by day and is still deterministic. */
 export function findLeastRecentlyUsed(actions: readonly DailyAction[], context: DayContext): DailyAction | undefined {
   const getLastUseIndex = ({ id }: DailyAction): number =>
@@ -88,13 +92,13 @@ export function selectAction(
     (action) => isCandidate(action) && action.id !== context.weeklyFocus.habitActionId,
   );
   const declinedIds = listDeclinedIds(context);
-  const recentPriorityIds = listRecentDays(context, PRIORITY_REPEAT_DAYS).map((day) => day.priorityId);
+  const recentPriorityIds = listRecentPriorityIds(context);
   const preferredActions = narrowByPreferences(
     candidates.filter((action) => !declinedIds.includes(action.id)),
     [
       (action) => !avoidedIds.includes(action.id),
-      (action) => !recentPriorityIds.includes(action.id),
       (action) => isActionTimely(action, context),
+      (action) => !recentPriorityIds.includes(action.id),
       createSituationPredicate(context, TEMPORARY_SITUATIONS),
       ...preferences,
       createSituationPredicate(context, PERSISTENT_SITUATIONS),

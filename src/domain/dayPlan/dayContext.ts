@@ -49,6 +49,8 @@ export interface DayPlanInputs {
   isWeighInCompleted: boolean;
   /** The checklist items that are completed on the plan day. */
   completedItemIds: string[];
+  /** The actions that are completed or in progress on the plan day. A later planningTime does not remove them. */
+  startedActionIds: string[];
   /** Oldest first. */
   openedDays: OpenedDay[];
   /** Oldest first. */

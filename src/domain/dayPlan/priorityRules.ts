@@ -5,6 +5,7 @@ import {
   createSituationPredicate,
   findAction,
   listRecentDays,
+  listRecentPriorityIds,
   PERSISTENT_SITUATIONS,
   selectAction,
   selectHungerAction,
@@ -19,7 +20,7 @@ import {
   explainWeighIn,
   explainWorkout,
 } from './reasons';
-import { isPlannedAfterBreakfast, isPlannedAtBedtime } from './timeliness';
+import { isPlannedAfterBreakfast, isTooLateToStart } from './timeliness';
 
 const WEIGH_IN_INTERVAL_DAYS = 3;
 const MAX_WEEKLY_WEIGH_IN_PRIORITIES = 2;
@@ -69,13 +70,14 @@ function applyHungerRule(context: DayContext): Priority | null {
 
 export function applyWorkoutRule(context: DayContext): Priority | null {
   const session = context.plannedSession;
-  if (!session || isPlannedAtBedtime(context) || isDeclinedToday(WORKOUT_ACTION_ID, context)) return null;
+  if (!session || isTooLateToStart(WORKOUT_ACTION_ID, context) || isDeclinedToday(WORKOUT_ACTION_ID, context))
+    return null;
   return { rule: 'workout', task: createWorkoutTask(session), reason: explainWorkout(session, context) };
 }
 
 function applyWeighInRule(context: DayContext): Priority | null {
   const { date, lastWeighInDate, isWeighInCompleted, situations } = context;
-  if (situations.includes('travel') || isPlannedAtBedtime(context)) return null;
+  if (situations.includes('travel') || isTooLateToStart(WEIGH_IN_ACTION_ID, context)) return null;
   if (isDeclinedToday(WEIGH_IN_ACTION_ID, context)) return null;
   const hasRecentWeight = lastWeighInDate !== null && countDaysBetween(lastWeighInDate, date) < WEIGH_IN_INTERVAL_DAYS;
   if (hasRecentWeight && !isWeighInCompleted) return null;
@@ -93,7 +95,7 @@ function applyWeeklyFocusRule(context: DayContext): Priority {
   const isInFocus = (action: DailyAction): boolean => context.weeklyFocus.actionIds.includes(action.id);
   const suitsOverdueSituation = createSituationPredicate(context, listOverdueSituations(context));
   const action = selectAction(context, () => true, {
-    avoidedIds: context.completedItemIds,
+    avoidedIds: [...context.completedItemIds, ...listRecentPriorityIds(context)],
     preferences: [suitsOverdueSituation, isInFocus],
   });
   return { rule: 'weeklyFocus', task: action, reason: explainFocusAction(action, context) };

@@ -45,14 +45,16 @@ export function isPlannedAfterBreakfast(context: DayContext): boolean {
   return isPlannedAfter(getBreakfastDeadline(context.profile), context);
 }
 
-export function isPlannedAtBedtime(context: DayContext): boolean {
+/** Returns true when the plan was made at bedtime, and actionId has not been started. */
+export function isTooLateToStart(actionId: string, context: DayContext): boolean {
+  if (context.startedActionIds.includes(actionId)) return false;
   return isPlannedAfter(shiftTime(context.profile.bedTime, -DAY_END_MINUTES_BEFORE_BED), context);
 }
 
-/** Returns false when the action's part of the day was over at planningTime. */
+/** Returns false when the action's part of the day was over at planningTime, and it has not been started. */
 export function isActionTimely(action: DailyAction, context: DayContext): boolean {
   const deadline = getDeadline(action, context.profile);
-  if (deadline !== null) return !isPlannedAfter(deadline, context);
+  if (deadline !== null) return context.startedActionIds.includes(action.id) || !isPlannedAfter(deadline, context);
   const isSnackForHunger = action.occasion === 'snack' && context.situations.includes('hunger');
-  return action.type === 'winddown' || isSnackForHunger || !isPlannedAtBedtime(context);
+  return action.type === 'winddown' || isSnackForHunger || !isTooLateToStart(action.id, context);
 }

@@ -139,7 +139,7 @@ function adjustForSlowLoss({
     kind: 'behaviourChange',
     weeklyFocusId,
     headline: 'Time for one small change',
-    explanation: `${describeFourWeeks(fourWeekTrend)} Your guide for that time was about ${createWeightPlaceholder(plan.weeklyTargetKg * DIRECTION_WINDOW_WEEKS)} down. Your pace stays the same, and the new week is about ${WEEKLY_FOCUSES[weeklyFocusId].subject}.`,
+    explanation: `${describeFourWeeks(fourWeekTrend)} At your current pace, four weeks is about ${createWeightPlaceholder(plan.weeklyTargetKg * DIRECTION_WINDOW_WEEKS)} down. That pace stays the same, and the new week is about ${WEEKLY_FOCUSES[weeklyFocusId].subject}.`,
   };
 }
 

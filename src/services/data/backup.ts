@@ -31,7 +31,7 @@ export async function pickBackup({ fileStorage }: Services): Promise<Backup | nu
   }
 }
 
-/** Brings the notifications and photos in line with restored data. */
+/** Reschedules the restored reminders, and deletes the photos of previousMeals that data does not hold. */
 async function synchronizeDevice(services: Services, data: UserData, previousMeals: MealAnalysis[]): Promise<void> {
   if (data.reminders.some((reminder) => reminder.enabled)) await services.reminderScheduler.requestPermission();
   await reconcileReminders(services);

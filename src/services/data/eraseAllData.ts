@@ -1,7 +1,7 @@
 import type { Services } from '../interfaces';
 import { reconcileReminders } from '../reminders/reconcileReminders';
 
-/** The database goes after the notifications and files, so that a failed erase leaves Settings open for a retry. */
+/** The database is erased after the notifications and files, so that a failed erase leaves Settings open for a retry. */
 export async function eraseAllData(services: Services): Promise<void> {
   const { reminderScheduler } = services;
   await reminderScheduler.cancel(await reminderScheduler.listScheduledIds());

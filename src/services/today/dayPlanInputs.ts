@@ -1,9 +1,10 @@
+import { getActiveSessions } from '@/db/activeSessionRepository';
 import type { Transaction } from '@/db/database';
 import { listDayPlans } from '@/db/dayPlanRepository';
 import { listPriorityChoices } from '@/db/priorityChoiceRepository';
 import { DECLINE_COOLDOWN_DAYS } from '@/domain/dayPlan/actionSelection';
 import type { DayPlanInputs, PlannedSession } from '@/domain/dayPlan/dayContext';
-import { WEIGH_IN_ACTION_ID } from '@/domain/dayPlan/planTask';
+import { WEIGH_IN_ACTION_ID, WORKOUT_ACTION_ID } from '@/domain/dayPlan/planTask';
 import { findActiveReview, isReducedWeek, selectWeeklyFocusId } from '@/domain/reviews/weeklyFocus';
 import { buildSession, getSessionModifiers } from '@/domain/training/buildSession';
 import { getExercise } from '@/domain/training/exerciseFilter';
@@ -47,11 +48,12 @@ export async function loadDayPlanInputs(
 ): Promise<DayPlanInputs> {
   const { profile, plan, points, access, latestReview } = context;
   const date = plan.currentDate;
-  const [training, cycleStatus, dayPlans, choices] = await Promise.all([
+  const [training, cycleStatus, dayPlans, choices, { walk, workout }] = await Promise.all([
     loadTrainingContext(tx, context),
     loadCycleStatus(tx, profile, date),
     listDayPlans(tx, getHistoryRange(date)),
     listPriorityChoices(tx, getHistoryRange(date)),
+    getActiveSessions(tx),
   ]);
 
   // A weight recorded on the plan day does not change that day's trend direction.
@@ -80,6 +82,11 @@ export async function loadDayPlanInputs(
     lastWeighInDate: points.at(-1)?.date ?? null,
     isWeighInCompleted: dayCompletions.some(({ actionId }) => actionId === WEIGH_IN_ACTION_ID),
     completedItemIds: dayCompletions.filter(({ isPriority }) => !isPriority).map(({ actionId }) => actionId),
+    startedActionIds: [
+      ...dayCompletions.map(({ actionId }) => actionId),
+      ...(walk?.date === date ? [walk.actionId] : []),
+      ...(workout?.date === date ? [WORKOUT_ACTION_ID] : []),
+    ],
     openedDays: dayPlans
       .filter((dayPlan) => dayPlan.date < date)
       .map((dayPlan) => ({

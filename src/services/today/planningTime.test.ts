@@ -1,6 +1,10 @@
 import { findAction } from '@/domain/dayPlan/actionSelection';
+import { createActiveWorkout } from '@/domain/training/activeWorkout';
 import { buildCheckIn, getDate, MONDAY } from '@test/builders';
 import { createOnboardedServices } from '@test/testServices';
+
+import { loadSessionOverview } from '../training/trainOverview';
+import { startWorkout } from '../training/workout';
 
 import { setCompletion } from './completions';
 import { replacePriorityAction } from './priorityChoices';
@@ -58,4 +62,45 @@ it('keeps a completed priority when the check-in is saved again later', async ()
   await saveCheckIn(services, HUNGRY_CHECK_IN);
 
   expect(await loadPriorityId(services)).toBe(priorityId);
+});
+
+it('answers late hunger with a snack every evening for a week', async () => {
+  const services = await createOnboardedServices();
+
+  for (let dayIndex = 0; dayIndex < 7; dayIndex += 1) {
+    services.setDateAndTime(getDate(dayIndex), '21:30');
+    await saveCheckIn(services, { ...HUNGRY_CHECK_IN, date: getDate(dayIndex) });
+
+    expect(findAction(await loadPriorityId(services)).occasion).toBe('snack');
+  }
+});
+
+it('answers late hunger with a snack after another priority was completed', async () => {
+  const services = await createOnboardedServices();
+  await setCompletion(services, { date: MONDAY, actionId: await loadPriorityId(services), isDone: true });
+  services.setDateAndTime(MONDAY, '21:30');
+
+  await saveCheckIn(services, HUNGRY_CHECK_IN);
+
+  expect(findAction(await loadPriorityId(services)).occasion).toBe('snack');
+});
+
+it('keeps a workout in progress as the priority after a check-in at bedtime', async () => {
+  const services = await createOnboardedServices();
+  const { usualSession } = await loadSessionOverview(services);
+  await startWorkout(services, createActiveWorkout(usualSession, { date: MONDAY, sessionIndex: 0, isTravel: false }));
+  services.setDateAndTime(MONDAY, '22:05');
+
+  await saveCheckIn(services, { ...buildCheckIn(), date: MONDAY });
+
+  expect(await loadPriorityId(services)).toBe('workout');
+});
+
+it('keeps the planningTime when the clock has moved back into the previous plan day', async () => {
+  const services = await createOnboardedServices();
+  services.setDateAndTime(getDate(-1), '23:00');
+
+  await saveCheckIn(services, { ...buildCheckIn(), date: MONDAY });
+
+  expect((await loadTodayOverview(services)).dayPlan.planningTime).toBe('08:00');
 });
