@@ -46,7 +46,7 @@ export function WeekSessionList({ overview }: WeekSessionListProps): ReactElemen
             color={colors.textSecondary}
             titleColor={colors.textSecondary}
             title="One session fewer"
-            caption="Your weekly review made this a lighter week"
+            caption="A lighter week, from your review"
           />
         )}
         {!overview.access.trainingVariety && (

@@ -23,6 +23,7 @@ export function Banner({ icon: Icon, color = colors.primary, title, message, chi
 
   return (
     <View
+      role="status"
       style={[styles.banner, { backgroundColor: applyOpacity(color, 0.09), borderColor: applyOpacity(color, 0.3) }]}
     >
       <Icon size={20} color={color} />
