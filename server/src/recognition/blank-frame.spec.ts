@@ -1,6 +1,11 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { createCoveredLensJpeg, createFlatGraphicJpeg, createFlatJpeg, createPizzaJpeg } from '../../test/support/images.js';
+import {
+  createCoveredLensJpeg,
+  createFlatGraphicJpeg,
+  createFlatJpeg,
+  createPizzaJpeg,
+} from '../../test/support/images.js';
 import { isBlankFrame } from './blank-frame.js';
 import { decodeModelInput } from './model-input.js';
 
