@@ -185,23 +185,25 @@ it('says on a recovery day why Today left strength out', async () => {
   expect(screen.getByText(/Your energy is low, so today’s plan leaves strength out/)).toBeVisible();
 });
 
-it('keeps the session in progress when starting another is not confirmed', async () => {
+async function beginSecondSession() {
   const services = await beginSession({ trainingWeekdays: [1, 5] });
   await completeSets(1);
   await relaunchApp(services, '/workout/1');
-
   await pressButton('Begin');
+  return services;
+}
+
+it('keeps the session in progress when starting another is not confirmed', async () => {
+  const services = await beginSecondSession();
+
   await pressButton('Not now');
 
   expect(await loadWorkoutLogPage(services, 0)).toEqual([]);
 });
 
 it('logs the session in progress when starting another is confirmed', async () => {
-  const services = await beginSession({ trainingWeekdays: [1, 5] });
-  await completeSets(1);
-  await relaunchApp(services, '/workout/1');
+  const services = await beginSecondSession();
 
-  await pressButton('Begin');
   await pressButton('End it and begin');
 
   expect(await loadWorkoutLogPage(services, 0)).toMatchObject([{ sessionIndex: 0 }]);

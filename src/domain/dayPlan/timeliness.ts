@@ -18,7 +18,7 @@ function getBreakfastDeadline({ wakeTime }: SleepSchedule): LocalTime {
   return shiftTime(wakeTime, BREAKFAST_END_MINUTES_AFTER_WAKE);
 }
 
-/** Returns the latest time at which action can be started, or null when it suits any time of day. */
+/** Returns the latest time at which action can be started, or null when its occasion and title set none. */
 function getDeadline({ occasion, type, title }: DailyAction, schedule: SleepSchedule): LocalTime | null {
   if (occasion === 'beforeBed') return null;
   const titleTime = findPlaceholderTime(title, schedule);
@@ -53,8 +53,9 @@ export function isTooLateToStart(actionId: string, context: DayContext): boolean
 
 /** Returns false when the action's part of the day was over at planningTime, and it has not been started. */
 export function isActionTimely(action: DailyAction, context: DayContext): boolean {
+  if (context.startedActionIds.includes(action.id)) return true;
   const deadline = getDeadline(action, context.profile);
-  if (deadline !== null) return context.startedActionIds.includes(action.id) || !isPlannedAfter(deadline, context);
+  if (deadline !== null) return !isPlannedAfter(deadline, context);
   const isSnackForHunger = action.occasion === 'snack' && context.situations.includes('hunger');
   return action.type === 'winddown' || isSnackForHunger || !isTooLateToStart(action.id, context);
 }
